@@ -1,0 +1,47 @@
+// Packages that ship ES modules, JSX or Flow, which Jest cannot load untransformed.
+const ESM_PACKAGES = ['p-limit', 'yocto-queue', 'uuid'];
+const NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'react-error-boundary',
+];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.[jt]sx?$': '<rootDir>/test/setup/nodeTransformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ESM_PACKAGES.join('|')})/)`],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test/phone,test/acceptance}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...ESM_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  // The first test of a phone suite also transforms React Native when the cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', [
+      '<rootDir>/{core,functions,website,dev,scripts,test/node}/**/*.test.ts',
+    ]),
+    createNodeProject('backend', ['<rootDir>/test/{rules,integration}/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
