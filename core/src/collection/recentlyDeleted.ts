@@ -1,0 +1,36 @@
+import { formatCount } from '../scarf/labels';
+import type { Scarf, ScarfEntry, StoredEntry } from '../scarf/schema';
+import { memoizeByReference } from '../utils/memoize';
+
+export const RETENTION_DAYS = 30;
+const DAY_MS = 24 * 60 * 60 * 1000;
+export const RETENTION_MS = RETENTION_DAYS * DAY_MS;
+
+export type DeletedEntry = ScarfEntry & { scarf: Scarf & { deletedAt: number } };
+
+export function isDeletedEntry(entry: StoredEntry | null): entry is DeletedEntry {
+  return typeof entry?.scarf?.deletedAt === 'number';
+}
+
+/** Returns the soft-deleted entries, most recently deleted first. */
+export const getDeletedEntries = memoizeByReference(
+  (entries: ReadonlyMap<string, StoredEntry>): readonly DeletedEntry[] =>
+    [...entries.values()]
+      .filter(isDeletedEntry)
+      .sort((left, right) => right.scarf.deletedAt - left.scarf.deletedAt),
+);
+
+/** An owned scarf can outlast the period, because the server counts it from when the deletion synced. */
+export function formatRemainingRetention(deletedAt: number, time: number): string {
+  const dayCount = Math.min(RETENTION_DAYS, Math.ceil((deletedAt + RETENTION_MS - time) / DAY_MS));
+  return dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Leaving soon';
+}
+
+/** Only a scarf that never had an owner is purged by the device's clock. The others wait for a tombstone. */
+export function isExpiredGuestEntry(entry: StoredEntry | null, time: number): boolean {
+  return (
+    isDeletedEntry(entry) &&
+    entry.scarf.ownerId === null &&
+    time - entry.scarf.deletedAt >= RETENTION_MS
+  );
+}

@@ -1,0 +1,73 @@
+import { MATERIAL_LABELS } from '../scarf/labels';
+import type { Scarf, ScarfEntry } from '../scarf/schema';
+import { splitIntoBatches, yieldToEventLoop } from '../utils/batches';
+import { memoizeByReference } from '../utils/memoize';
+
+// Letters that Unicode normalisation does not decompose.
+const PLAIN_FORM_BY_LETTER: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTER_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORM_BY_LETTER).join('')}]`, 'g');
+const CACHE_BATCH_SIZE = 200;
+
+/** Removes case, accents and typographic variants, so that texts can be compared as people type them. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .replace(/[‘’‛ʼʻ′´`]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(SPECIAL_LETTER_PATTERN, (letter) => PLAIN_FORM_BY_LETTER[letter] ?? letter)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
+}
+
+const getSearchableText = memoizeByReference((scarf: Scarf): string => {
+  const material = scarf.material && MATERIAL_LABELS[scarf.material];
+  return normalizeSearchText(
+    [scarf.designName, scarf.designer, material, scarf.source, scarf.sizeOther, scarf.notes].join(
+      ' ',
+    ),
+  );
+});
+
+const getSearchableTexts = memoizeByReference((entries: readonly ScarfEntry[]): string[] =>
+  entries.map((entry) => getSearchableText(entry.scarf)),
+);
+
+/** Returns the entries in which every word of `searchText` occurs in some text field. */
+export function searchEntries(
+  entries: readonly ScarfEntry[],
+  searchText: string,
+): readonly ScarfEntry[] {
+  const [firstWord, ...otherWords] = normalizeSearchText(searchText).split(' ');
+  if (!firstWord) return entries;
+
+  const texts = getSearchableTexts(entries);
+  let matches = entries.filter((_, index) => texts[index]?.includes(firstWord));
+  for (const word of otherWords) {
+    matches = matches.filter((entry) => getSearchableText(entry.scarf).includes(word));
+  }
+  return matches;
+}
+
+/** Normalises the text of `entries` in small batches, so that the first keystroke does not have to. */
+export async function warmSearchCache(entries: readonly ScarfEntry[]): Promise<void> {
+  if (entries.length <= CACHE_BATCH_SIZE) return;
+  for (const batch of splitIntoBatches(entries, CACHE_BATCH_SIZE)) {
+    await yieldToEventLoop();
+    batch.forEach((entry) => getSearchableText(entry.scarf));
+  }
+}

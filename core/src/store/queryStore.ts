@@ -1,0 +1,86 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { EntitlementState } from './entitlementStore';
+import { selectUnlockedEntries } from '../collection/freeLimit';
+import {
+  DEFAULT_QUERY,
+  runQuery,
+  type CollectionQuery,
+  type QueryResult,
+} from '../collection/query';
+import { insertSortedEntries, sortEntries } from '../collection/sort';
+import type { ScarfRepository } from '../db/repository';
+import { isActiveEntry, type ScarfEntry } from '../scarf/schema';
+
+export interface QueryState extends CollectionQuery, QueryResult {
+  /** Every non-deleted scarf in sort order, locked ones included: for counts, options, statistics and export. */
+  sortedEntries: readonly ScarfEntry[];
+  /** The scarves that may be opened, whatever the search and filters. */
+  unlockedEntries: readonly ScarfEntry[];
+  updateQuery: (changes: Partial<CollectionQuery>) => void;
+}
+
+interface QueryStoreOptions {
+  repository: ScarfRepository;
+  entitlement: StoreApi<EntitlementState>;
+}
+
+/** Holds the search, filters and sort order, and keeps their result current. */
+export function createQueryStore({
+  repository,
+  entitlement,
+}: QueryStoreOptions): StoreApi<QueryState> {
+  const store = createStore<QueryState>(() => ({
+    ...DEFAULT_QUERY,
+    sortedEntries: [],
+    unlockedEntries: [],
+    visibleEntries: [],
+    lockedCount: 0,
+    updateQuery,
+  }));
+
+  function publishResult(changes: Partial<QueryState>): void {
+    const state = { ...store.getState(), ...changes };
+    const { isPremium } = entitlement.getState();
+    store.setState({
+      ...changes,
+      ...runQuery(state.sortedEntries, state, isPremium),
+      unlockedEntries: selectUnlockedEntries(state.sortedEntries, isPremium),
+    });
+  }
+
+  function updateQuery(changes: Partial<CollectionQuery>): void {
+    const { sortedEntries, sortOrder: previousSortOrder } = store.getState();
+    const { sortOrder = previousSortOrder } = changes;
+    publishResult({
+      ...changes,
+      sortedEntries:
+        sortOrder === previousSortOrder ? sortedEntries : sortEntries(sortedEntries, sortOrder),
+    });
+  }
+
+  repository.store.subscribe(({ changes }) => {
+    const { sortedEntries, sortOrder } = store.getState();
+    const unchangedEntries = sortedEntries.filter((entry) => !changes.has(entry.id));
+    const changedEntries = [...changes.values()].filter(isActiveEntry);
+    publishResult({
+      sortedEntries: insertSortedEntries(unchangedEntries, changedEntries, sortOrder),
+    });
+  });
+  entitlement.subscribe((state, previousState) => {
+    if (state.isPremium !== previousState.isPremium) publishResult({});
+  });
+  return store;
+}
+
+/** Returns the scarf for Detail or the editor, or null when it is locked, deleted or unknown. */
+export function selectUnlockedEntry(state: QueryState, scarfId: string): ScarfEntry | null {
+  return state.unlockedEntries.find((entry) => entry.id === scarfId) ?? null;
+}
+
+export function selectIsScarfLocked(state: QueryState, scarfId: string): boolean {
+  return (
+    selectUnlockedEntry(state, scarfId) === null &&
+    state.sortedEntries.some((entry) => entry.id === scarfId)
+  );
+}
