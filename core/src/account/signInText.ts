@@ -1,0 +1,39 @@
+import { formatCount } from '../scarf/labels';
+
+const SIGN_IN_ERROR_TEXT = {
+  'missing-email': 'Enter your email address',
+  'invalid-email': 'That doesn’t look like an email address',
+  'resend-throttled': 'We sent you a code a moment ago. Use that one, or resend shortly.',
+  'email-locked': 'Too many attempts.',
+  'rate-limited': 'Too many codes have been requested. Please try again later.',
+  'mail-unavailable': 'We couldn’t send the email just now. Please try again.',
+  'incomplete-code': 'Enter all six digits',
+  'invalid-code': 'Code not recognised',
+  'expired-code': 'That code has expired. We can send you a new one.',
+  unreachable: 'We couldn’t reach Silkfold. Check your connection and try again.',
+  'storage-failed': 'We couldn’t save your sign-in. Free up some space, then ask for a new code.',
+};
+
+export type SignInError = keyof typeof SIGN_IN_ERROR_TEXT;
+
+export function isSignInError(reason: string): reason is SignInError {
+  return reason in SIGN_IN_ERROR_TEXT;
+}
+
+/** Returns null when there is no error, or when the lock that it reported has ended by `time`. */
+export function getSignInErrorText(
+  { error, lockedUntil }: { error: SignInError | null; lockedUntil: number },
+  time: number,
+): string | null {
+  if (error !== 'email-locked') return error && SIGN_IN_ERROR_TEXT[error];
+  if (time >= lockedUntil) return null;
+  // `time` may be one tick of a countdown old, which must not turn 15 minutes into 16.
+  const minuteCount = Math.max(1, Math.round((lockedUntil - time) / 60_000));
+  return `${SIGN_IN_ERROR_TEXT[error]} Try again in ${formatCount(minuteCount, 'minute')}.`;
+}
+
+/** Formats `remainingMs` as minutes and seconds, such as "0:42". */
+export function formatCountdown(remainingMs: number): string {
+  const secondCount = Math.max(0, Math.ceil(remainingMs / 1000));
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}

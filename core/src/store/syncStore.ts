@@ -1,0 +1,95 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AccountState } from './accountStore';
+import type { AccountContext } from '../account/accountContext';
+import { createCursor } from '../account/accountStorage';
+import { endSession } from '../account/session';
+import { addToBacklog, EMPTY_BACKLOG, type Backlog } from '../sync/backlog';
+import { createSyncRunner, type SyncRunner } from '../sync/createSyncRunner';
+import { IDLE_ACTIVITY, type SyncActivity } from '../sync/syncActivity';
+
+/** Without a session the actions do nothing. A failed sync sets `failure` and does not reject. */
+export interface SyncState extends SyncActivity, Backlog {
+  /** Null until the session's first pull has finished. */
+  lastSyncAt: number | null;
+  /** Resolves when the records have synced. Photo transfers continue in the background. */
+  syncNow: () => Promise<void>;
+  /** Syncs, and resolves when the photo transfers have ended too. */
+  retryPhotos: () => Promise<void>;
+  /** Like retryPhotos, and returns the number of photos that are still not on the device. */
+  finishDownloads: () => Promise<number>;
+  /** Starts a sync that pulls every document, as a backup restore requires. Rejects when storage fails. */
+  resetCursor: () => Promise<void>;
+  abortSync: () => void;
+}
+
+interface SyncStoreOptions {
+  account: StoreApi<AccountState>;
+  syncEntitlement: () => Promise<void>;
+}
+
+export function createSyncStore(
+  context: AccountContext,
+  { account, syncEntitlement }: SyncStoreOptions,
+): StoreApi<SyncState> {
+  const { backend, repository, accountStorage, createId } = context;
+  let runner: SyncRunner | null = null;
+
+  function getRunner(): SyncRunner | null {
+    const { session } = account.getState();
+    if (backend === null || session === null) return null;
+    return (runner ??= createSyncRunner({
+      sessionContext: { ...context, backend, session },
+      syncEntitlement,
+      endSession: (reason) => endSession(context, session, reason),
+      reportActivity: (activity) => store.setState(activity),
+    }));
+  }
+
+  function abortSync(): void {
+    runner?.stop();
+    runner = null;
+    store.setState(IDLE_ACTIVITY);
+  }
+
+  async function syncNow(): Promise<void> {
+    await getRunner()?.runSync();
+  }
+
+  async function retryPhotos(): Promise<void> {
+    await syncNow();
+    await runner?.waitForPhotos();
+  }
+
+  const store: StoreApi<SyncState> = createStore<SyncState>((_setState, getState) => ({
+    ...IDLE_ACTIVITY,
+    ...EMPTY_BACKLOG,
+    lastSyncAt: null,
+    syncNow,
+    retryPhotos,
+    async finishDownloads() {
+      await retryPhotos();
+      return getState().missingPhotoCount;
+    },
+    async resetCursor() {
+      // Without a session there is nothing to store, because each sign-in resets the cursor.
+      await accountStorage.updateAccount(
+        ({ session }) => session && { cursor: createCursor(createId()) },
+      );
+      void syncNow();
+    },
+    abortSync,
+  }));
+
+  account.subscribe((state, previousState) => {
+    if (state.session !== previousState.session) abortSync();
+  });
+  accountStorage.store.subscribe(({ lastSyncAt }) => store.setState({ lastSyncAt }));
+  let backlog = EMPTY_BACKLOG;
+  repository.store.subscribe(({ changes }, previousState) => {
+    const previousEntries = [...changes.keys()].map((id) => previousState.entries.get(id));
+    backlog = addToBacklog(addToBacklog(backlog, previousEntries, -1), changes.values());
+    store.setState(backlog);
+  });
+  return store;
+}

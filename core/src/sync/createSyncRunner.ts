@@ -1,0 +1,101 @@
+import {
+  getSyncFailure,
+  type SyncActivity,
+  type SyncFailure,
+  type SyncProgress,
+} from './syncActivity';
+import { createSyncContext, type SessionContext, type SyncContext } from './syncContext';
+import { syncRecords } from './syncRecords';
+import { transferPhotos } from './transferPhotos';
+import { findSignOutReason } from './verifyAccess';
+import type { SignOutReason } from '../account/accountStorage';
+import { createLock } from '../utils/createLock';
+
+/** Runs the sync of one session. No method rejects. */
+export interface SyncRunner {
+  /** Resolves when the records have synced. Photo transfers continue in the background. */
+  runSync(): Promise<void>;
+  waitForPhotos(): Promise<void>;
+  /** Aborts both tasks at their next request or write. */
+  stop(): void;
+}
+
+interface SyncRunnerOptions {
+  sessionContext: SessionContext;
+  syncEntitlement: () => Promise<void>;
+  endSession: (reason: SignOutReason) => Promise<void>;
+  reportActivity: (activity: SyncActivity) => void;
+}
+
+interface TaskState {
+  isRunning: boolean;
+  progress: SyncProgress | null;
+  failure: SyncFailure | null;
+}
+
+type SyncTask = (context: SyncContext) => Promise<SyncFailure | null>;
+
+export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
+  const recordState: TaskState = { isRunning: false, progress: null, failure: null };
+  const photoState: TaskState = { ...recordState };
+  let photoRun = Promise.resolve();
+  let isStopped = false;
+
+  function updateTaskState(state: TaskState, changes: Partial<TaskState>): void {
+    if (isStopped) return;
+    Object.assign(state, changes);
+    options.reportActivity({
+      isSyncingRecords: recordState.isRunning,
+      isTransferringPhotos: photoState.isRunning,
+      progress: recordState.progress ?? photoState.progress,
+      failure: recordState.failure ?? photoState.failure,
+    });
+  }
+
+  async function handleError(context: SyncContext, error: unknown): Promise<SyncFailure> {
+    const signOutReason = isStopped ? null : await findSignOutReason(context, error);
+    if (signOutReason === null) return getSyncFailure(error);
+    return options.endSession(signOutReason).then(() => getSyncFailure(error), getSyncFailure);
+  }
+
+  async function runTask(state: TaskState, task: SyncTask): Promise<void> {
+    if (isStopped) return;
+    const context = createSyncContext(options.sessionContext, {
+      isStopped: () => isStopped,
+      reportProgress(progress) {
+        if (progress !== state.progress) updateTaskState(state, { progress });
+      },
+    });
+    updateTaskState(state, { isRunning: true });
+    const failure = await task(context).catch((error: unknown) => handleError(context, error));
+    updateTaskState(state, { isRunning: false, progress: null, failure });
+  }
+
+  const runPhotoTask = coalesceCalls(() => runTask(photoState, transferPhotos));
+
+  async function runRecordTask(): Promise<void> {
+    await runTask(recordState, syncRecords);
+    if (recordState.failure !== 'offline') photoRun = runPhotoTask();
+  }
+
+  return {
+    runSync: coalesceCalls(async () => {
+      if (!isStopped) await Promise.all([runRecordTask(), options.syncEntitlement()]);
+    }),
+    waitForPhotos: () => photoRun,
+    stop() {
+      isStopped = true;
+    },
+  };
+}
+
+/** Runs one instance of `task` at a time. All calls made during a run share one rerun. */
+function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
+  const runExclusive = createLock();
+  let queuedRun: Promise<void> | null = null;
+  return () =>
+    (queuedRun ??= runExclusive(() => {
+      queuedRun = null;
+      return task();
+    }));
+}
