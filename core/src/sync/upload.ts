@@ -30,7 +30,7 @@ function startUploads(
 ): Promise<PhotoChanges>[] {
   const reads = targets.map((target) => readMediaFiles(context, target));
   const allReads = Promise.allSettled(reads);
-  return reads.map(async (read) => {
+  return reads.map(async (read): Promise<PhotoChanges> => {
     // Only calls made in the same tick share a signing request.
     await allReads;
     const files = await read;
