@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { findLanHost } from './lanHost';
+import { printBackendSummary, printClientSummary } from './printSummary';
+import { createShutdownSignal, runMain, startProcess, type RunningProcess } from './processes';
+import { assertPortsFree } from '../backend/assertPortsFree';
+import { LOOPBACK_HOST, PROJECT_DIRECTORY } from '../backend/config';
+import type { RunningEmulators } from '../backend/emulators/startEmulators';
+import { DEV_PORTS, METRO_PORT, WEBSITE_PORT } from '../backend/ports';
+import { describeMissingPrerequisites } from '../backend/prerequisites';
+import { startBackend } from '../backend/startBackend';
+
+interface LaunchOptions {
+  isLan: boolean;
+  includesClients: boolean;
+  host: string;
+  bindHost: string;
+}
+
+async function main(): Promise<number> {
+  const options = parseLaunchOptions();
+  if (options.includesClients) {
+    await assertPortsFree(options.bindHost, { Metro: METRO_PORT, website: WEBSITE_PORT });
+  }
+  const backend = await startDevBackend(options);
+  const shutdownSignal = createShutdownSignal();
+  const clients = options.includesClients ? startClients(options) : [];
+
+  if (options.includesClients) printClientSummary(options.host);
+  if (backend) printBackendSummary(options.host, backend);
+  console.log(
+    options.isLan
+      ? '\nAnyone on this network can read and change the dev data. Press Ctrl-C to stop.\n'
+      : '\nFor a phone, use npm run dev:lan. Press Ctrl-C to stop.\n',
+  );
+
+  // Expo reads Ctrl-C as a key and exits by itself, so the end of any part stops the others.
+  const parts = backend ? [...clients, backend] : clients;
+  const exitCode = await Promise.race([
+    once(shutdownSignal, 'abort').then(() => 0),
+    ...parts.map((part) => part.exited),
+  ]);
+  console.log('\nStopping…');
+  await Promise.all(parts.map((part) => part.stop()));
+  return shutdownSignal.aborted ? 0 : exitCode;
+}
+
+function parseLaunchOptions(): LaunchOptions {
+  const { values } = parseArgs({
+    options: {
+      lan: { type: 'boolean', default: false },
+      host: { type: 'string' },
+      'backend-only': { type: 'boolean', default: false },
+    },
+  });
+  if (values.host && !values.lan) throw new Error('--host needs --lan; use npm run dev:lan');
+  return {
+    isLan: values.lan,
+    includesClients: !values['backend-only'],
+    host: values.lan ? (values.host ?? findLanHost(networkInterfaces())) : LOOPBACK_HOST,
+    // The emulators have no access control, so they listen on the network only on request.
+    bindHost: values.lan ? '0.0.0.0' : LOOPBACK_HOST,
+  };
+}
+
+/** Returns null when a prerequisite is missing and the clients can still run. */
+async function startDevBackend(options: LaunchOptions): Promise<RunningEmulators | null> {
+  const missingPrerequisites = await describeMissingPrerequisites();
+  if (missingPrerequisites) {
+    if (!options.includesClients) throw new Error(missingPrerequisites);
+    console.warn(`${missingPrerequisites}\nThe app will work as a guest, without sign-in or sync.`);
+    return null;
+  }
+
+  console.log('Starting the backend, which takes about 20 seconds…');
+  const { host, bindHost } = options;
+  const dataDirectory = path.join(PROJECT_DIRECTORY, '.dev-data');
+  return startBackend(
+    { name: 'dev', host, bindHost, ports: DEV_PORTS, dataDirectory },
+    ({ to, subject }) => console.log(`Mail for ${to}: ${subject}`),
+  );
+}
+
+function startClients({ isLan, host, bindHost }: LaunchOptions): RunningProcess[] {
+  const expoArgs = ['start', 'dev', isLan ? '--lan' : '--localhost', `--port=${METRO_PORT}`];
+  const viteArgs = [
+    '--config=dev/website/vite.config.ts',
+    `--host=${bindHost}`,
+    `--port=${WEBSITE_PORT}`,
+    '--strictPort',
+    '--logLevel=warn',
+    '--clearScreen=false',
+  ];
+  return [
+    startProcess('expo', expoArgs, {
+      cwd: PROJECT_DIRECTORY,
+      // The app looks for the backend on the host that Metro advertises.
+      env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    }),
+    // Only Expo reads the keyboard.
+    startProcess('vite', viteArgs, {
+      cwd: PROJECT_DIRECTORY,
+      stdio: ['pipe', 'inherit', 'inherit'],
+    }),
+  ];
+}
+
+runMain(main);
