@@ -27,8 +27,15 @@ export interface ScarfRepository {
   loadEntries(): Promise<void>;
   /** Reads `ids` again after another browser tab has written them. */
   reloadEntries(ids: readonly string[]): Promise<void>;
-  /** Reads, updates and writes `ids` under the storage lock. Unreadable values are skipped. */
-  updateEntries(ids: readonly string[], updateEntry: EntryUpdater): Promise<void>;
+  /**
+   * Reads, updates and writes `ids` under the storage lock. Unreadable values are skipped.
+   * `checkPrecondition` runs under the lock first, and its rejection cancels the update.
+   */
+  updateEntries(
+    ids: readonly string[],
+    updateEntry: EntryUpdater,
+    checkPrecondition?: () => Promise<void>,
+  ): Promise<void>;
 }
 
 interface ParsedItems {
@@ -92,8 +99,9 @@ export function createScarfRepository(storage: KeyValueStorage): ScarfRepository
         publishChanges(entries, unreadableIds);
       }),
     reloadEntries: (ids) => storage.runExclusive(() => publishStoredEntries(ids)),
-    updateEntries: (ids, updateEntry) =>
+    updateEntries: (ids, updateEntry, checkPrecondition) =>
       storage.runExclusive(async () => {
+        await checkPrecondition?.();
         const { entries, unreadableIds } = await readEntries(ids);
         const changes = new Map<string, StoredEntry | null>();
         for (const id of ids) {

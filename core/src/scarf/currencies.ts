@@ -3,6 +3,7 @@ import { data as isoCurrencies } from 'currency-codes';
 export interface Currency {
   code: string;
   name: string;
+  countries: readonly string[];
 }
 
 // ISO 4217 also lists funds, metals and test codes, in which nothing is sold.
@@ -10,7 +11,7 @@ const NON_TENDER_CODE_PATTERN = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV
 
 export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !NON_TENDER_CODE_PATTERN.test(code))
-  .map(({ code, currency }) => ({ code, name: currency }));
+  .map(({ code, currency, countries }) => ({ code, name: currency, countries }));
 
 const exponentByCode = new Map(isoCurrencies.map(({ code, digits }) => [code, digits]));
 

@@ -44,3 +44,10 @@ export const getLivePhotos = memoizeByReference((entry: StoredEntry): readonly P
 export function getCoverPhoto(entry: StoredEntry): Photo | null {
   return getLivePhotos(entry)[0] ?? null;
 }
+
+/** Returns the largest frame inside `bounds` with the proportions of `photo`; a square without one. */
+export function fitPhotoFrame(photo: ImageSize | null, bounds: ImageSize): ImageSize {
+  const aspectRatio = photo ? photo.width / photo.height : 1;
+  const width = Math.min(bounds.width, bounds.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage, StorageItem } from '@silkfold/core/db/storage';
+import { splitIntoBatches } from '@silkfold/core/utils/batches';
+import { createLock } from '@silkfold/core/utils/createLock';
+
+const READ_PAGE_SIZE = 500;
+
+// iOS keeps values of up to 1,024 characters in one manifest, which it rewrites on every save.
+// A longer value gets its own atomically written file. JSON ignores the trailing spaces.
+const MIN_VALUE_LENGTH = 1025;
+
+export function createDeviceStorage(): KeyValueStorage {
+  return {
+    getItems: readItems,
+    async getItemsByPrefix(keyPrefix) {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+      const valueByKey = new Map((await readItems(keys)).map(({ key, value }) => [key, value]));
+      // iOS lists a key whose file is missing and returns no value for it, which counts as unreadable.
+      return keys.map((key) => ({ key, value: valueByKey.get(key) ?? null }));
+    },
+    setItems: (items) =>
+      AsyncStorage.multiSet(items.map(({ key, value }) => [key, value.padEnd(MIN_VALUE_LENGTH)])),
+    removeItems: (keys) => AsyncStorage.multiRemove(keys),
+    runExclusive: createLock(),
+  };
+}
+
+async function readItems(
+  keys: readonly string[],
+  pageSize = READ_PAGE_SIZE,
+): Promise<StorageItem[]> {
+  return (await Promise.all(splitIntoBatches(keys, pageSize).map(readPage))).flat();
+}
+
+async function readPage(keys: readonly string[]): Promise<StorageItem[]> {
+  try {
+    const pairs = await AsyncStorage.multiGet(keys);
+    return pairs.filter(([, value]) => value !== null).map(([key, value]) => ({ key, value }));
+  } catch {
+    // One bad row fails a whole multiGet, so the page is halved until that row stands alone.
+    return keys.length === 1
+      ? keys.map((key) => ({ key, value: null }))
+      : readItems(keys, Math.ceil(keys.length / 2));
+  }
+}
