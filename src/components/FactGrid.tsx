@@ -1,0 +1,31 @@
+import { NOT_RECORDED_LABEL, type DisplayField } from '@silkfold/core/scarf/labels';
+import { SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+/** Labelled values in two columns. An odd last one takes the whole row. */
+export function FactGrid({ fields }: { fields: readonly DisplayField[] }): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {fields.map(({ label, value }) => (
+        <View key={label} accessible style={styles.cell}>
+          <Text variant="overline" color="textSecondary">
+            {label}
+          </Text>
+          {value === null ? (
+            <Text color="textSecondary">{NOT_RECORDED_LABEL}</Text>
+          ) : (
+            <Text variant="bodyMedium">{value}</Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.md },
+  cell: { flexBasis: '40%', flexGrow: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { layoutStyles } from '../theme/layout';
+
+interface StackHeaderProps {
+  title?: string;
+  /** Defaults to the Back button. */
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function StackHeader({ title, left = <BackButton />, right }: StackHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{left}</View>
+      <View style={layoutStyles.fill}>
+        {title ? (
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.35}
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.side}>{right}</View>
+    </View>
+  );
+}
+
+interface TabHeaderProps {
+  title: string;
+  /** Moves below the title when it does not fit beside it. */
+  accessory?: ReactNode;
+  /** Spans a tablet's whole width in place of the content column. */
+  isFullWidth?: boolean;
+}
+
+export function TabHeader({ title, accessory, isFullWidth }: TabHeaderProps): ReactNode {
+  return (
+    <View style={[styles.header, styles.tabHeader, !isFullWidth && layoutStyles.column]}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
+function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    minHeight: SIZES.touchTarget + 2 * SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+  },
+  tabHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xs,
+  },
+  side: { flexDirection: 'row', gap: SPACING.sm, minWidth: SIZES.touchTarget },
+});

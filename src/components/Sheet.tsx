@@ -1,0 +1,139 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { DURATIONS_MS, RADII, SPACING } from '@silkfold/core/theme/tokens';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSheetRegistration } from './SheetHost';
+import { Text } from './Text';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { createStyleHook } from '../theme/createStyleHook';
+import { layoutStyles, MAX_CONTENT_WIDTH } from '../theme/layout';
+
+const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  /**
+   * By default the sheet fits its children, pads them and scrolls. At full height they bring their
+   * own padding (SHEET_PADDING) and scrollable, and `footer` stays at the bottom.
+   */
+  isFullHeight?: boolean;
+  footer?: ReactNode;
+  /** Rendered through a portal, so contexts provided inside the screen do not reach it. */
+  children?: ReactNode;
+}
+
+export const SHEET_PADDING = SPACING.xl;
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isFullHeight = false,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useBackHandler(isOpen, onClose);
+  useSheetRegistration(isOpen);
+  useEffect(() => {
+    // dismiss() on a sheet that is not presented blocks every later present().
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const content = (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.content,
+        isFullHeight && layoutStyles.fill,
+        { paddingBottom: Math.max(insets.bottom, SHEET_PADDING) },
+      ]}
+    >
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <View style={isFullHeight ? layoutStyles.fill : styles.body}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible sheet hides its children from screen readers.
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isFullHeight}
+      keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 38, height: 5, backgroundColor: colors.border },
+  content: { gap: SPACING.md },
+  title: { paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.xs },
+  body: { gap: SPACING.md, paddingHorizontal: SHEET_PADDING },
+  footer: { gap: SPACING.sm, paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,38 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { View } from 'react-native';
+
+import { layoutStyles } from '../theme/layout';
+
+const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Shows sheets above `children`, which it hides from screen readers while one is open. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <OpenCountContext value={setOpenCount}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={openCount > 0} collapsable={false} style={layoutStyles.fill}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </OpenCountContext>
+  );
+}
+
+export function useSheetRegistration(isOpen: boolean): void {
+  const setOpenCount = useContext(OpenCountContext);
+  useEffect(() => {
+    if (!isOpen) return;
+    setOpenCount?.((count) => count + 1);
+    return () => setOpenCount?.((count) => count - 1);
+  }, [isOpen, setOpenCount]);
+}
