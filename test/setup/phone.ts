@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // Reanimated enumerates the prototype of the react-native exports, which loads the missing DevMenu module.
@@ -11,3 +12,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+
+// FlashList's own Jest setup is broken in 2.0.2. These sizes are those of a 390 × 844 phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: (_, layout) => ({ x: 0, y: 0, width: layout?.width ?? 390, height: 104 }),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });

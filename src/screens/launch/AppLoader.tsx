@@ -1,0 +1,25 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { useStores } from '../../context/AppContext';
+import { FONT_ASSETS } from '../../theme/typography';
+
+/** Keeps the splash screen up until the fonts and the collection have loaded. */
+export function AppLoader({ children }: { children: ReactNode }): ReactNode {
+  const stores = useStores();
+  const { showBoundary } = useErrorBoundary();
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    Promise.all([stores.loadState(), loadFonts({ ...FONT_ASSETS, ...Ionicons.font })])
+      .then(() => setIsLoaded(true), showBoundary)
+      .finally(hideSplashScreen);
+  }, [stores, showBoundary]);
+
+  useEffect(() => (isLoaded ? stores.startBackgroundTasks() : undefined), [isLoaded, stores]);
+
+  return isLoaded ? children : null;
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { RADII, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BrandMark } from '../../components/BrandMark';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useEntitlementStore } from '../../hooks/useStores';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { layoutStyles } from '../../theme/layout';
+
+export function PremiumCard(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const subtitle = useEntitlementStore(({ isPremium, hasEnded }) => {
+    if (isPremium) return 'Active. Thank you for your support';
+    return hasEnded ? 'Ended. Every scarf is still saved' : 'Every scarf, statistics and export';
+  });
+  return (
+    <Touchable
+      aria-label="Silkfold Premium"
+      accessibilityValue={{ text: subtitle }}
+      style={styles.card}
+      onPress={() => navigation.navigate('Premium')}
+    >
+      <BrandMark size={44} color="onPrimary" />
+      <View style={layoutStyles.fill}>
+        <Text variant="heading" color="onPrimary">
+          Silkfold Premium
+        </Text>
+        <Text variant="small" color="onPrimary">
+          {subtitle}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,17 @@
+import { RefreshControl } from 'react-native';
+
+import { createFakeCoreServices } from './createFakeCoreServices';
+
+/** Returns the AppServices of a freshly installed app. */
+export function createFakeAppServices(overrides = {}) {
+  const coreServices = createFakeCoreServices(overrides);
+  return {
+    ...coreServices,
+    RefreshControl,
+    playHaptic: jest.fn(),
+    setNativeAppearance: jest.fn(),
+    appVersion: '1.2.3',
+    websiteUrl: 'https://silkfold.example',
+    ...overrides,
+  };
+}
