@@ -1,0 +1,57 @@
+import { COLORS, RADII } from '@silkfold/core/theme/tokens';
+import { useState, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { createDevDevice } from './controls/createDevDevice';
+import { DevApp } from './controls/DevApp';
+import { DevControls } from './controls/DevControls';
+import { Chip } from '../src/components/Chip';
+import { Touchable } from '../src/components/Touchable';
+import { createDeviceServices } from '../src/services/createDeviceServices';
+
+const device = createDevDevice(createDeviceServices());
+
+/** The app on a phone. The dev controls open from a handle on the left edge. */
+export function PhoneRoot(): ReactNode {
+  const [isControlsOpen, setIsControlsOpen] = useState(false);
+  const closeControls = (): void => setIsControlsOpen(false);
+
+  return (
+    <>
+      <DevApp device={device} />
+      <Touchable
+        aria-label="Dev controls"
+        hitSlop={12}
+        style={styles.handle}
+        onPress={() => setIsControlsOpen(true)}
+      />
+      <Modal
+        visible={isControlsOpen}
+        presentationStyle="pageSheet"
+        animationType="slide"
+        onRequestClose={closeControls}
+      >
+        <SafeAreaView>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <DevControls device={device}>
+              <Chip label="Close" onPress={closeControls} />
+            </DevControls>
+          </ScrollView>
+        </SafeAreaView>
+      </Modal>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: 'absolute',
+    top: '45%',
+    left: -10,
+    width: 20,
+    height: 56,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.light.accent,
+  },
+});

@@ -1,0 +1,36 @@
+import { createUnavailableBilling } from '@silkfold/core/premium/billing';
+import { v4 as uuidv4 } from 'uuid';
+
+import { createPreviewStorage } from './createPreviewStorage';
+import { openPreviewPhotoFileStore } from './openPreviewPhotoFileStore';
+import { PreviewRefreshControl } from './PreviewRefreshControl';
+import appConfig from '../../app.json';
+import { createDeviceAppEvents } from '../../src/services/createDeviceAppEvents';
+import { getDeviceRegion } from '../../src/services/getDeviceRegion';
+import type { AppServices } from '../../src/services/services';
+
+/** Returns the phone's services with a stand-in for each one that a browser lacks. */
+export async function createPreviewServices(parameters: URLSearchParams): Promise<AppServices> {
+  const deviceName = `silkfold-device-${parameters.get('device') ?? 1}`;
+  const photoFiles = await openPreviewPhotoFileStore(deviceName);
+  return {
+    clientKind: 'phone',
+    storage: createPreviewStorage(deviceName),
+    photoFiles,
+    backend: null,
+    billing: createUnavailableBilling(),
+    appEvents: createDeviceAppEvents(),
+    region: getDeviceRegion(),
+    // crypto.randomUUID exists only in a secure context, which a LAN address is not.
+    createId: () => uuidv4(),
+    getTime: () => Date.now(),
+    RefreshControl: PreviewRefreshControl,
+    playHaptic: () => undefined,
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
+    appVersion: appConfig.expo.version,
+    websiteUrl: null,
+  };
+}
