@@ -1,0 +1,17 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+
+import { createWebsiteConfig } from '../../website/config/createWebsiteConfig';
+import { getBackendPorts, WEBSITE_PORT } from '../backend/ports';
+
+const { auth, firestore, functions, bucket } = getBackendPorts(process.env.VITE_SILKFOLD_BACKEND);
+const backendOrigins = ['localhost', '127.0.0.1'].flatMap((host) =>
+  [auth, firestore, functions, bucket].map((port) => `http://${host}:${port}`),
+);
+
+export default defineConfig({
+  ...createWebsiteConfig(backendOrigins),
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  clearScreen: false,
+  server: { host: '127.0.0.1', port: WEBSITE_PORT, strictPort: true },
+});

@@ -1,0 +1,26 @@
+import { cloudOfflineOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { LoadingState } from './LoadingState';
+import { useSyncStore } from '../hooks/useStores';
+
+/** Withholds `children`, which say that something is absent, until the first sync can confirm it. */
+export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
+  const { lastSyncAt, failure, isSyncingRecords, syncNow } = useSyncStore((state) => state);
+  if (lastSyncAt !== null) return children;
+  if (failure === null) return <LoadingState message="Fetching your collection…" />;
+  return (
+    <EmptyState
+      icon={cloudOfflineOutline}
+      titleTag="h1"
+      title="We couldn’t fetch your collection"
+      message="It is safe in your account. Check your connection and try again."
+    >
+      <Button isBusy={isSyncingRecords} onClick={() => void syncNow()}>
+        Retry
+      </Button>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,39 @@
+import { getUnsyncedWarning } from '@silkfold/core/account/accountText';
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from './Dialog';
+import { Notice } from './Notice';
+import { useAccountAction } from '../hooks/useAccountAction';
+import { useAccountStore, useSyncStore } from '../hooks/useStores';
+
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const signOut = useAccountStore((state) => state.signOut);
+  const unsyncedWarning = useSyncStore((state) => getUnsyncedWarning(state.unsyncedScarfCount));
+  const { isBusy, errorText, runAction } = useAccountAction();
+
+  async function signOutAndReload(): Promise<void> {
+    await signOut();
+    // Loading the page again drops the collection from memory, and the search text from the URL.
+    window.location.replace('/');
+  }
+
+  const message = (
+    <>
+      <p>Your collection stays in your account, and this browser’s copy of it is removed.</p>
+      {unsyncedWarning && <Notice tone="warning">{unsyncedWarning}</Notice>}
+      {errorText && <Notice tone="error">{errorText}</Notice>}
+    </>
+  );
+  return (
+    <ConfirmDialog
+      title="Sign out?"
+      message={message}
+      confirmLabel={unsyncedWarning ? 'Sign out anyway' : 'Sign out'}
+      cancelLabel="Stay signed in"
+      isDestructive={unsyncedWarning !== null}
+      isBusy={isBusy}
+      onConfirm={() => runAction(signOutAndReload)}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { isDeletedEntry } from '@silkfold/core/collection/recentlyDeleted';
+import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
+import { selectIsScarfLocked } from '@silkfold/core/store/queryStore';
+import { lockClosedOutline, searchOutline, trashOutline } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { useLocation } from 'react-router';
+
+import { Button, ButtonLink } from './Button';
+import { EmptyState } from './EmptyState';
+import { FirstSyncGate } from './FirstSyncGate';
+import { Notice } from './Notice';
+import { DocumentTitle } from './Page';
+import { showSaveErrorToast } from './toastStore';
+import { useQueryPath } from '../hooks/useQueryPath';
+import { useCollectionStore, useQueryStore } from '../hooks/useStores';
+import { createQueryParams } from '../navigation/queryParams';
+
+/** The page for a scarf that cannot be shown: it is locked, deleted, still syncing or unknown. */
+export function UnavailableScarf({ scarfId }: { scarfId: string }): ReactElement {
+  const isLocked = useQueryStore((state) => selectIsScarfLocked(state, scarfId));
+  const isDeleted = useCollectionStore((state) =>
+    isDeletedEntry(state.entries.get(scarfId) ?? null),
+  );
+  if (isDeleted) return <DeletedScarf scarfId={scarfId} />;
+  if (isLocked) return <LockedScarf />;
+  return (
+    <FirstSyncGate>
+      <EmptyState
+        icon={searchOutline}
+        titleTag="h1"
+        title="We can’t find that scarf"
+        message="It may have been removed for good, or belong to another account."
+      >
+        <DocumentTitle title="Scarf not found" />
+        <ButtonLink to="/">Go to your collection</ButtonLink>
+      </EmptyState>
+    </FirstSyncGate>
+  );
+}
+
+function LockedScarf(): ReactElement {
+  const locationState = useLocation().state as { isSaved?: boolean } | null;
+  const sortOrder = useQueryStore((state) => state.sortOrder);
+  return (
+    <EmptyState
+      icon={lockClosedOutline}
+      illustration={locationState?.isSaved && <Notice tone="success">Saved</Notice>}
+      titleTag="h1"
+      {...LOCKED_SCARF_TEXT}
+    >
+      <DocumentTitle title="Locked scarf" />
+      <ButtonLink to="/premium">See Premium</ButtonLink>
+      {sortOrder !== 'recently-added' && (
+        <ButtonLink
+          variant="secondary"
+          to={`?${createQueryParams({ sortOrder: 'recently-added' })}`}
+        >
+          Sort by recently added
+        </ButtonLink>
+      )}
+    </EmptyState>
+  );
+}
+
+function DeletedScarf({ scarfId }: { scarfId: string }): ReactElement {
+  const restoreScarves = useCollectionStore((state) => state.restoreScarves);
+  const appendQuery = useQueryPath();
+  return (
+    <EmptyState
+      icon={trashOutline}
+      titleTag="h1"
+      title="This scarf was deleted"
+      message="It is in Recently deleted, with its photographs, and you can still bring it back."
+    >
+      <DocumentTitle title="Deleted scarf" />
+      <Button onClick={() => restoreScarves([scarfId]).catch(showSaveErrorToast)}>Restore</Button>
+      <ButtonLink variant="secondary" to={appendQuery('/')}>
+        Go to your collection
+      </ButtonLink>
+    </EmptyState>
+  );
+}

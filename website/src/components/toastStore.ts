@@ -1,0 +1,29 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  tone?: 'neutral' | 'error';
+  /** Adds an Undo button. A rejection is reported in another toast. */
+  onUndo?: () => Promise<unknown>;
+}
+
+export const toastStore = createStore<{ toast: Toast | null; toastCount: number }>(() => ({
+  toast: null,
+  toastCount: 0,
+}));
+
+/** Replaces the current toast. It outlasts a navigation. */
+export function showToast(toast: Toast): void {
+  toastStore.setState(({ toastCount }) => ({ toast, toastCount: toastCount + 1 }));
+}
+
+export function showSaveErrorToast(): void {
+  showToast({
+    tone: 'error',
+    message: 'That change could not be saved. Check that this device has free space and try again.',
+  });
+}
+
+export function dismissToast(): void {
+  toastStore.setState({ toast: null });
+}

@@ -1,0 +1,105 @@
+.bar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: var(--header-height);
+  padding-inline: var(--page-gutter);
+}
+
+.logo {
+  flex: 0 1000 var(--sidebar-width);
+  padding-right: var(--space-xxxl);
+}
+
+.navigation {
+  display: flex;
+  flex: 1 0 auto;
+  align-self: stretch;
+  gap: var(--space-xxl);
+  margin-right: var(--space-md);
+}
+
+.navigation a {
+  display: flex;
+  align-items: center;
+  min-height: var(--size-touch-target);
+  outline-offset: -2px;
+  color: var(--color-text-secondary);
+  font: var(--type-body-medium);
+  text-decoration: none;
+}
+
+.navigation a:hover {
+  color: var(--color-text);
+}
+
+.navigation a[aria-current='page'] {
+  box-shadow: 0 -2px var(--color-primary) inset;
+  color: var(--color-text);
+  font-weight: 600;
+}
+
+.syncPill {
+  min-height: var(--size-touch-target);
+  border-radius: var(--radius-pill);
+}
+
+.actions {
+  display: flex;
+  align-items: center;
+  gap: var(--space-xl);
+  margin-inline: var(--space-xxl) -4px;
+}
+
+@media (width < 1000px) {
+  .actions {
+    gap: var(--space-sm);
+    margin-left: var(--space-md);
+  }
+
+  .addButton {
+    padding-inline: var(--space-md) var(--space-lg);
+  }
+}
+
+/* Two rows: the logo and actions, then the navigation and the pill. */
+@media (width < 760px) {
+  .bar {
+    flex-wrap: wrap;
+  }
+
+  .logo {
+    flex: 1 0 40%;
+    padding: 10px 0 2px;
+  }
+
+  .actions {
+    flex: 1 0 58%;
+    justify-content: flex-end;
+    gap: var(--space-xs);
+    margin-left: 0;
+    padding-top: var(--space-sm);
+  }
+
+  .navigation {
+    order: 1;
+    flex-grow: 0;
+    gap: var(--space-lg);
+  }
+
+  .navigation a,
+  .addButton {
+    gap: var(--space-xs);
+    font-size: 0.875rem;
+  }
+
+  .syncPill {
+    order: 2;
+    flex: 1 1 0;
+    max-width: fit-content;
+  }
+
+  .syncPill[data-tone='offline'] {
+    flex-basis: auto;
+  }
+}

@@ -1,0 +1,21 @@
+/** The pages that stay usable offline, because preloadPages fetches them in advance. */
+const PRELOADED_PAGE_LOADERS = {
+  detail: async () => (await import('../pages/detail/DetailPage')).DetailPage,
+  lookbook: async () => (await import('../pages/lookbook/LookbookPage')).LookbookPage,
+  deleted: async () => (await import('../pages/deleted/RecentlyDeletedPage')).RecentlyDeletedPage,
+  premium: async () => (await import('../pages/premium/PremiumPage')).PremiumPage,
+  settings: async () => (await import('../pages/settings/SettingsPage')).SettingsPage,
+};
+
+export const PAGE_LOADERS = {
+  ...PRELOADED_PAGE_LOADERS,
+  privacy: async () => (await import('../pages/privacy/PrivacyPage')).PrivacyPage,
+  deleteAccount: async () =>
+    (await import('../pages/deleteAccount/DeleteAccountPage')).DeleteAccountPage,
+};
+
+export function preloadPages(): void {
+  // A browser may remember a failed import until the page is reloaded.
+  if (!navigator.onLine) return;
+  void Promise.allSettled(Object.values(PRELOADED_PAGE_LOADERS).map((loadPage) => loadPage()));
+}

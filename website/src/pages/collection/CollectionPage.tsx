@@ -1,0 +1,100 @@
+import { EMPTY_FILTERS } from '@silkfold/core/collection/filters';
+import { warmSearchCache } from '@silkfold/core/collection/search';
+import { add, searchOutline } from 'ionicons/icons';
+import { useEffect, type ReactElement } from 'react';
+
+import { ActiveFilters } from './ActiveFilters';
+import styles from './CollectionPage.module.css';
+import { FilterPanel } from './FilterPanel';
+import { Gallery } from './Gallery';
+import { LockedBanner } from './LockedBanner';
+import { SelectionBar } from './SelectionBar';
+import { Table } from './Table';
+import { Toolbar } from './Toolbar';
+import { useCollectionUrl } from './useCollectionUrl';
+import { useSelection } from './useSelection';
+import { Button, ButtonLink } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FirstSyncGate } from '../../components/FirstSyncGate';
+import { DocumentTitle } from '../../components/Page';
+import { ScarfFan } from '../../components/ScarfFan';
+import { useQueryStore, useStores } from '../../hooks/useStores';
+
+export function CollectionPage(): ReactElement {
+  const isEmpty = useQueryStore((state) => state.sortedEntries.length === 0);
+  return (
+    <>
+      <DocumentTitle title="Collection" />
+      {isEmpty ? <EmptyCollection /> : <CollectionBrowser />}
+    </>
+  );
+}
+
+function CollectionBrowser(): ReactElement {
+  const { query } = useStores();
+  const { view } = useCollectionUrl();
+  const visibleEntries = useQueryStore((state) => state.visibleEntries);
+  const lockedCount = useQueryStore((state) => state.lockedCount);
+  const selection = useSelection(visibleEntries);
+  const EntryList = view === 'table' ? Table : Gallery;
+
+  useEffect(() => void warmSearchCache(query.getState().sortedEntries), [query]);
+
+  return (
+    <div className={styles.page}>
+      <section aria-label="Filters" className={styles.sidebar}>
+        <FilterPanel />
+      </section>
+      <div className={styles.results}>
+        <Toolbar selection={selection} />
+        <ActiveFilters />
+        {selection.isActive && <SelectionBar selection={selection} />}
+        <div className={styles.entries}>
+          {visibleEntries.length > 0 && (
+            <EntryList entries={visibleEntries} selection={selection} />
+          )}
+          {visibleEntries.length === 0 && <NoResults hasLockedMatches={lockedCount > 0} />}
+        </div>
+        {lockedCount > 0 && <LockedBanner lockedCount={lockedCount} />}
+      </div>
+    </div>
+  );
+}
+
+function NoResults({ hasLockedMatches }: { hasLockedMatches: boolean }): ReactElement {
+  const { changeQuery } = useCollectionUrl();
+  return (
+    <EmptyState
+      icon={searchOutline}
+      title={hasLockedMatches ? 'No matches in your first ten' : 'No scarves match'}
+      message="Try another word, or fewer filters. Search looks in names, designers, materials, sources and stories."
+    >
+      <Button
+        variant="secondary"
+        onClick={() => changeQuery({ searchText: '', filters: EMPTY_FILTERS })}
+      >
+        Clear search and filters
+      </Button>
+    </EmptyState>
+  );
+}
+
+function EmptyCollection(): ReactElement {
+  return (
+    <FirstSyncGate>
+      <EmptyState
+        illustration={<ScarfFan variant="welcome" />}
+        titleTag="h1"
+        title="Add your first scarf"
+        message="A name is enough to begin. If your scarves are already in the app, sign in there with the same email address and they will appear here."
+      >
+        <ButtonLink to="/scarves/new" icon={add}>
+          Add a scarf
+        </ButtonLink>
+        <ButtonLink to="/import" variant="secondary">
+          Import a spreadsheet
+        </ButtonLink>
+      </EmptyState>
+    </FirstSyncGate>
+  );
+}

@@ -1,0 +1,83 @@
+import { SCARF_STATUSES, type ScarfStatus } from '@silkfold/core/scarf/fields';
+import { formatNumber, formatScarfCount, STATUS_LABELS } from '@silkfold/core/scarf/labels';
+import { close, pricetagOutline, trashOutline } from 'ionicons/icons';
+import { useState, type ReactElement } from 'react';
+
+import styles from './SelectionBar.module.css';
+import type { Selection } from './useSelection';
+import { Button, IconButton } from '../../components/Button';
+import { DeleteScarvesDialog } from '../../components/DeleteScarvesDialog';
+import { Menu, MenuItem } from '../../components/Menu';
+import { StatusBadge } from '../../components/StatusBadge';
+import { showSaveErrorToast, showToast } from '../../components/toastStore';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useCollectionStore, useQueryStore } from '../../hooks/useStores';
+
+export function SelectionBar({ selection }: { selection: Selection }): ReactElement {
+  const { selectedEntries, selectEntries, endSelection } = selection;
+  const visibleEntries = useQueryStore((state) => state.visibleEntries);
+  const setStatuses = useCollectionStore((state) => state.setStatuses);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const isEmpty = selectedEntries.length === 0;
+  const isAllSelected = !isEmpty && selectedEntries.length === visibleEntries.length;
+
+  useShortcuts({ Escape: endSelection, 'Mod+a': () => selectEntries(visibleEntries) });
+
+  async function changeStatus(status: ScarfStatus): Promise<void> {
+    const previousStatuses = new Map(selectedEntries.map(({ id, scarf }) => [id, scarf.status]));
+    await setStatuses(new Map(selectedEntries.map(({ id }) => [id, status])));
+    endSelection();
+    showToast({
+      message: `${formatScarfCount(selectedEntries.length)} marked ${STATUS_LABELS[status]}`,
+      onUndo: () => setStatuses(previousStatuses),
+    });
+  }
+
+  const statusButton = (
+    <Button variant="secondary" size="small" icon={pricetagOutline} disabled={isEmpty}>
+      Change status
+    </Button>
+  );
+  return (
+    <section aria-label="Selection" data-bottom-bar className={styles.bar}>
+      <div className={styles.group}>
+        <IconButton icon={close} label="Stop selecting" variant="text" onClick={endSelection} />
+        <p role="status" className={styles.count}>
+          {formatNumber(selectedEntries.length)} selected
+        </p>
+        <Button
+          variant="text"
+          size="small"
+          onClick={() => selectEntries(isAllSelected ? [] : visibleEntries)}
+        >
+          {isAllSelected ? 'Select none' : 'Select all'}
+        </Button>
+      </div>
+      <div className={styles.actions}>
+        <Menu trigger={statusButton}>
+          {SCARF_STATUSES.map((status) => (
+            <MenuItem key={status} onSelect={() => changeStatus(status).catch(showSaveErrorToast)}>
+              <StatusBadge status={status} />
+            </MenuItem>
+          ))}
+        </Menu>
+        <Button
+          variant="dangerText"
+          size="small"
+          icon={trashOutline}
+          disabled={isEmpty}
+          onClick={() => setIsConfirmingDelete(true)}
+        >
+          Delete
+        </Button>
+      </div>
+      {isConfirmingDelete && (
+        <DeleteScarvesDialog
+          entries={selectedEntries}
+          onDeleted={endSelection}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,25 @@
+.list {
+  --row-height: 6.25rem;
+}
+
+.row {
+  display: grid;
+  grid-template-columns: 64px minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 14px;
+  margin-bottom: 10px;
+  padding-inline: 13px var(--space-lg);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+  box-shadow: var(--shadow-card);
+}
+
+.name {
+  font: var(--type-name);
+}
+
+.retention {
+  margin-top: 2px;
+  color: var(--color-text-secondary);
+  font: var(--type-small);
+}

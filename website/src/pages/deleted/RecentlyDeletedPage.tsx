@@ -1,0 +1,85 @@
+import {
+  formatRemainingRetention,
+  getDeletedEntries,
+  RETENTION_DAYS,
+  type DeletedEntry,
+} from '@silkfold/core/collection/recentlyDeleted';
+import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { getCoverPhoto } from '@silkfold/core/scarf/photos';
+import { clsx } from 'clsx';
+import { trashOutline } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+
+import styles from './RecentlyDeletedPage.module.css';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { BackLink, Page } from '../../components/Page';
+import { ScarfImage } from '../../components/ScarfImage';
+import { showSaveErrorToast, showToast } from '../../components/toastStore';
+import { VirtualGrid } from '../../components/VirtualGrid';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCollectionStore } from '../../hooks/useStores';
+
+export function RecentlyDeletedPage(): ReactElement {
+  const deletedEntries = useCollectionStore((state) => getDeletedEntries(state.entries));
+  const restoreScarves = useCollectionStore((state) => state.restoreScarves);
+  const time = useCurrentTime(60_000);
+
+  function restoreEntries(entries: readonly DeletedEntry[]): void {
+    restoreScarves(entries.map((entry) => entry.id)).then(
+      () => showToast({ message: `${formatScarfCount(entries.length)} restored` }),
+      showSaveErrorToast,
+    );
+  }
+
+  const restoreAllButton = deletedEntries.length > 1 && (
+    <Button variant="secondary" onClick={() => restoreEntries(deletedEntries)}>
+      Restore all
+    </Button>
+  );
+  return (
+    <Page
+      title="Recently deleted"
+      description={`Scarves stay here for ${RETENTION_DAYS} days, and are then removed for good.`}
+      backLink={<BackLink to="/">Collection</BackLink>}
+      actions={restoreAllButton}
+      width="narrow"
+    >
+      {deletedEntries.length === 0 ? (
+        <EmptyState
+          icon={trashOutline}
+          title="Nothing here"
+          message="If you delete a scarf by mistake, you can bring it back from this page."
+        />
+      ) : (
+        <VirtualGrid
+          items={deletedEntries}
+          columnCount={1}
+          role="list"
+          label="Deleted scarves"
+          className={styles.list}
+          renderItem={(entry, index) => (
+            <div key={entry.id} role="listitem" className={styles.row}>
+              <ScarfImage scarfId={entry.id} photo={getCoverPhoto(entry)} />
+              <div>
+                <p className={clsx('truncate', styles.name)}>{entry.scarf.designName}</p>
+                <p className={styles.retention}>
+                  {formatRemainingRetention(entry.scarf.deletedAt, time)}
+                </p>
+              </div>
+              <Button
+                variant="secondary"
+                size="small"
+                aria-label={`Restore ${entry.scarf.designName}`}
+                data-item-index={index}
+                onClick={() => restoreEntries([entry])}
+              >
+                Restore
+              </Button>
+            </div>
+          )}
+        />
+      )}
+    </Page>
+  );
+}

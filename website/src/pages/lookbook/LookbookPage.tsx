@@ -1,0 +1,64 @@
+import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
+import { bookOutline, close } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { useLocation, useNavigate, useParams } from 'react-router';
+
+import styles from './LookbookPage.module.css';
+import { LookbookSlide } from './LookbookSlide';
+import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FirstSyncGate } from '../../components/FirstSyncGate';
+import { DocumentTitle } from '../../components/Page';
+import { UnavailableScarf } from '../../components/UnavailableScarf';
+import { useQueryPath } from '../../hooks/useQueryPath';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useQueryStore } from '../../hooks/useStores';
+
+export function LookbookPage(): ReactElement {
+  const { scarfId } = useParams();
+  const navigate = useNavigate();
+  const appendQuery = useQueryPath();
+  const locationState = useLocation().state as { isFromDetail?: boolean } | null;
+  const entry = useQueryStore((state) =>
+    scarfId === undefined ? state.visibleEntries[0] : selectUnlockedEntry(state, scarfId),
+  );
+
+  function closeLookbook(): void {
+    const pathname = entry && locationState?.isFromDetail ? `/scarves/${entry.id}` : '/';
+    void navigate(appendQuery(pathname));
+  }
+
+  useShortcuts({ Escape: closeLookbook });
+
+  return (
+    <main data-theme="dark" className={styles.page}>
+      <IconButton
+        icon={close}
+        label="Close lookbook"
+        className={styles.closeButton}
+        onClick={closeLookbook}
+      />
+      {entry ? (
+        <LookbookSlide entry={entry} />
+      ) : (
+        <div className={styles.message}>
+          {scarfId === undefined ? <EmptyLookbook /> : <UnavailableScarf scarfId={scarfId} />}
+        </div>
+      )}
+    </main>
+  );
+}
+
+function EmptyLookbook(): ReactElement {
+  return (
+    <FirstSyncGate>
+      <DocumentTitle title="Lookbook" />
+      <EmptyState
+        icon={bookOutline}
+        titleTag="h1"
+        title="Nothing to leaf through"
+        message="The lookbook shows the scarves that match your search and filters, one at a time."
+      />
+    </FirstSyncGate>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatNumber } from '@silkfold/core/scarf/labels';
+import { getLivePhotos } from '@silkfold/core/scarf/photos';
+import { formatLastSync, formatWaiting, SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
+import { syncOutline } from 'ionicons/icons';
+import { useState, type ReactElement } from 'react';
+
+import styles from './SettingsPage.module.css';
+import { AccountSummary } from '../../components/AccountSummary';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FactList } from '../../components/FactList';
+import { Notice } from '../../components/Notice';
+import { SignOutDialog } from '../../components/SignOutDialog';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useQueryStore, useServices, useSyncStore } from '../../hooks/useStores';
+
+export function AccountCard(): ReactElement {
+  const { locale } = useServices().region;
+  const time = useCurrentTime(60_000);
+  const sync = useSyncStore((state) => state);
+  const entries = useQueryStore((state) => state.sortedEntries);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const photoCount = entries.reduce((count, entry) => count + getLivePhotos(entry).length, 0);
+
+  return (
+    <Card title="Account">
+      <AccountSummary avatarSize={48} />
+      <FactList
+        fields={[
+          { label: 'Last sync', value: formatLastSync(sync.lastSyncAt, { time, locale }) },
+          { label: 'Waiting to sync', value: formatWaiting(sync) },
+          { label: 'Scarves', value: formatNumber(entries.length) },
+          { label: 'Photographs', value: formatNumber(photoCount) },
+        ]}
+      />
+      {sync.failure && <Notice tone="warning">{SYNC_FAILURE_TEXT[sync.failure]}</Notice>}
+      <div className={styles.actions}>
+        <Button
+          icon={syncOutline}
+          isBusy={sync.isSyncingRecords}
+          onClick={() => void sync.syncNow()}
+        >
+          Sync now
+        </Button>
+        <Button variant="secondary" onClick={() => setIsConfirmingSignOut(true)}>
+          Sign out
+        </Button>
+      </div>
+      {isConfirmingSignOut && <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />}
+    </Card>
+  );
+}

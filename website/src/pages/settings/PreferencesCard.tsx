@@ -1,0 +1,56 @@
+import { CURRENCIES } from '@silkfold/core/scarf/currencies';
+import type { Settings } from '@silkfold/core/store/settingsStore';
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { SelectField } from '../../components/Field';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { showSaveErrorToast } from '../../components/toastStore';
+import { useSettingsStore } from '../../hooks/useStores';
+
+const VIEW_OPTIONS = [
+  { value: 'gallery', label: 'Gallery' },
+  { value: 'list', label: 'Table' },
+] as const;
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function PreferencesCard(): ReactElement {
+  const { settings, updateSettings } = useSettingsStore((state) => state);
+
+  function saveSettings(changes: Partial<Settings>): void {
+    updateSettings(changes).catch(showSaveErrorToast);
+  }
+
+  return (
+    <Card title="In this browser">
+      <SegmentedControl
+        label="Appearance"
+        options={APPEARANCE_OPTIONS}
+        value={settings.appearance}
+        onChange={(appearance) => saveSettings({ appearance })}
+      />
+      <SegmentedControl
+        label="Default view"
+        options={VIEW_OPTIONS}
+        value={settings.defaultView}
+        onChange={(defaultView) => saveSettings({ defaultView })}
+      />
+      <SelectField
+        label="Default currency"
+        value={settings.defaultCurrency}
+        onChange={(event) => saveSettings({ defaultCurrency: event.target.value })}
+      >
+        {CURRENCIES.map(({ code, name }) => (
+          <option key={code} value={code}>
+            {code} · {name}
+          </option>
+        ))}
+      </SelectField>
+    </Card>
+  );
+}

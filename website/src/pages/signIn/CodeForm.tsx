@@ -1,0 +1,85 @@
+import { formatCountdown, getSignInErrorText } from '@silkfold/core/account/signInText';
+import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { CodeInput } from './CodeInput';
+import styles from './SignInForm.module.css';
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/toastStore';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSignInStore } from '../../hooks/useStores';
+
+export function CodeForm({ email }: { email: string }): ReactElement {
+  const signIn = useSignInStore((state) => state);
+  const time = useCurrentTime(1000);
+  const inputRef = useRef<HTMLInputElement>(null);
+  const [code, setCode] = useState('');
+  const isLocked = time < signIn.lockedUntil;
+  const resendDelayMs = Math.max(signIn.resendAvailableAt, signIn.lockedUntil) - time;
+
+  async function submitCode(submittedCode: string): Promise<void> {
+    const isAccepted = await signIn.verifyCode(submittedCode);
+    // Selecting a refused code lets the next one be typed or pasted over it.
+    if (!isAccepted && submittedCode.length === SIGN_IN_CODE_LENGTH) inputRef.current?.select();
+  }
+
+  function changeCode(newCode: string): void {
+    if (newCode === code) return;
+    setCode(newCode);
+    signIn.clearError();
+    if (newCode.length === SIGN_IN_CODE_LENGTH) void submitCode(newCode);
+  }
+
+  async function resendCode(): Promise<void> {
+    if (!(await signIn.requestCode(email))) return;
+    setCode('');
+    inputRef.current?.focus();
+    showToast({ message: 'A new code is on its way' });
+  }
+
+  return (
+    <form
+      className={styles.form}
+      onSubmit={(event) => {
+        event.preventDefault();
+        void submitCode(code);
+      }}
+    >
+      <p className={styles.instruction}>
+        Enter the six digits we sent to <strong>{email}</strong>
+      </p>
+      <CodeInput
+        ref={inputRef}
+        code={code}
+        errorText={getSignInErrorText(signIn, time)}
+        isReadOnly={isLocked || signIn.pendingRequest !== null}
+        onChange={changeCode}
+      />
+      <Button
+        type="submit"
+        size="large"
+        disabled={isLocked}
+        isBusy={signIn.pendingRequest === 'verify-code'}
+      >
+        {signIn.error === 'unreachable' && code !== '' ? 'Retry' : 'Sign in'}
+      </Button>
+      <div className={styles.secondaryActions}>
+        {resendDelayMs > 0 ? (
+          <p className={styles.countdown}>Resend in {formatCountdown(resendDelayMs)}</p>
+        ) : (
+          <Button
+            variant="text"
+            size="small"
+            isBusy={signIn.pendingRequest === 'request-code'}
+            onClick={() => void resendCode()}
+          >
+            Resend code
+          </Button>
+        )}
+        <Button variant="text" size="small" onClick={signIn.resetSignIn}>
+          Use a different email
+        </Button>
+      </div>
+    </form>
+  );
+}

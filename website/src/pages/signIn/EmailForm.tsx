@@ -1,0 +1,48 @@
+import { getSignInErrorText } from '@silkfold/core/account/signInText';
+import type { ReactElement } from 'react';
+
+import styles from './SignInForm.module.css';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/Field';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSignInStore } from '../../hooks/useStores';
+
+interface EmailFormProps {
+  emailText: string;
+  onChangeEmailText: (emailText: string) => void;
+}
+
+export function EmailForm({ emailText, onChangeEmailText }: EmailFormProps): ReactElement {
+  const signIn = useSignInStore((state) => state);
+  const time = useCurrentTime(10_000);
+  const canRetry = signIn.error === 'unreachable' || signIn.error === 'mail-unavailable';
+
+  return (
+    <form
+      noValidate
+      className={styles.form}
+      onSubmit={(event) => {
+        event.preventDefault();
+        void signIn.requestCode(emailText);
+      }}
+    >
+      <TextField
+        label="Email"
+        type="email"
+        name="email"
+        autoComplete="email"
+        placeholder="you@example.com"
+        value={emailText}
+        error={getSignInErrorText(signIn, time)}
+        onChange={(event) => {
+          onChangeEmailText(event.target.value);
+          signIn.clearError();
+        }}
+      />
+      <Button type="submit" size="large" isBusy={signIn.pendingRequest !== null}>
+        {canRetry ? 'Retry' : 'Send code'}
+      </Button>
+      <p className={styles.hint}>We email you six digits. There is no password.</p>
+    </form>
+  );
+}

@@ -1,0 +1,40 @@
+import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
+import { BRAND_TAGLINE } from '@silkfold/core/theme/brandMark';
+import type { ReactElement } from 'react';
+
+import { ScarfMosaic } from './ScarfMosaic';
+import { SignInForm } from './SignInForm';
+import styles from './SignInPage.module.css';
+import { Logo } from '../../components/Logo';
+import { DocumentTitle } from '../../components/Page';
+import { useSignInStore } from '../../hooks/useStores';
+
+export function SignInPage(): ReactElement {
+  const isCodeSent = useSignInStore((state) => state.email !== null);
+  return (
+    <div className={styles.page}>
+      <DocumentTitle title="Sign in" />
+      <div className={styles.panel}>
+        <header>
+          <Logo />
+        </header>
+        <main className={styles.main}>
+          <h1 className={styles.title}>{isCodeSent ? 'Check your email' : BRAND_TAGLINE}</h1>
+          {!isCodeSent && (
+            <p className={styles.introduction}>
+              Sign in to see your collection on a larger screen. Use the same email address as in
+              the app, and both stay in step, photographs included.
+            </p>
+          )}
+          <SignInForm />
+        </main>
+        <footer className={styles.footer}>
+          <p>{PRIVACY_PROMISE}</p>
+          <a href="/privacy">Privacy</a>
+          <a href="/delete-account">Delete an account</a>
+        </footer>
+      </div>
+      <ScarfMosaic />
+    </div>
+  );
+}

@@ -1,0 +1,136 @@
+@import '@fontsource/fraunces/400.css';
+@import '@fontsource/fraunces/400-italic.css';
+@import '@fontsource/fraunces/500.css';
+@import '@fontsource/inter/400.css';
+@import '@fontsource/inter/500.css';
+@import '@fontsource/inter/600.css';
+
+/* Shared components are in a layer, so a page's class overrides them in any chunk order. */
+@layer shared.base {
+  :root {
+    --header-height: 68px;
+    --page-gutter: clamp(16px, 3vw, 40px);
+    --sidebar-width: 256px;
+  }
+
+  *,
+  *::before,
+  *::after {
+    box-sizing: border-box;
+    margin: 0;
+  }
+
+  html {
+    overflow-y: scroll;
+    scroll-padding-block: calc(var(--header-height) + var(--space-xxl)) 96px;
+    background: var(--color-background);
+    text-size-adjust: 100%;
+    -webkit-font-smoothing: antialiased;
+    -webkit-tap-highlight-color: transparent;
+  }
+
+  html:has(dialog:modal) {
+    overflow: hidden;
+    scrollbar-gutter: stable;
+  }
+
+  body,
+  [data-theme] {
+    color: var(--color-text);
+  }
+
+  body {
+    font: var(--type-body);
+    overflow-wrap: break-word;
+  }
+
+  h1,
+  h2,
+  h3,
+  button,
+  input,
+  select,
+  textarea {
+    color: inherit;
+    font: inherit;
+  }
+
+  button,
+  fieldset,
+  legend,
+  ol,
+  ul {
+    min-width: 0;
+    padding: 0;
+    border: 0;
+    background: none;
+    list-style: none;
+  }
+
+  button:enabled,
+  select,
+  summary {
+    cursor: pointer;
+  }
+
+  a {
+    color: var(--color-primary);
+    text-underline-offset: 3px;
+  }
+
+  img,
+  svg {
+    display: block;
+  }
+
+  strong {
+    font-weight: 600;
+  }
+
+  ::placeholder {
+    color: var(--color-text-secondary);
+    opacity: 1;
+  }
+
+  ::selection {
+    background: color-mix(in srgb, var(--color-primary) 28%, transparent);
+  }
+
+  :focus-visible {
+    outline: 2px solid var(--color-primary);
+    outline-offset: 2px;
+  }
+
+  .visually-hidden {
+    position: absolute;
+    width: 1px;
+    height: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+    white-space: nowrap;
+  }
+
+  .overline {
+    color: var(--color-text-secondary);
+    font: var(--type-overline);
+    letter-spacing: 0.11em;
+    text-transform: uppercase;
+  }
+
+  .truncate {
+    min-width: 0;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  @media (prefers-reduced-motion: reduce) {
+    *,
+    *::before,
+    *::after,
+    ::backdrop {
+      animation: none !important;
+      transition: none !important;
+    }
+  }
+}

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, loadEnv } from 'vite';
+
+import { listBackendOrigins } from './config/backendOrigins';
+import { createWebsiteConfig } from './config/createWebsiteConfig';
+
+const root = fileURLToPath(new URL('.', import.meta.url));
+
+export default defineConfig(({ mode }) => ({
+  ...createWebsiteConfig(listBackendOrigins(loadEnv(mode, root))),
+  root,
+}));
