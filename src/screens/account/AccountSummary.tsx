@@ -1,0 +1,50 @@
+import { RADII, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { useEntitlementStore } from '../../hooks/useStores';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { layoutStyles } from '../../theme/layout';
+
+const AVATAR_SIZE = 56;
+
+export function AccountSummary({ email }: { email: string }): ReactNode {
+  const styles = useStyles();
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+  return (
+    <View style={styles.summary}>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="title" color="onPrimary">
+          {email.charAt(0).toUpperCase()}
+        </Text>
+      </View>
+      <View accessible style={layoutStyles.fill}>
+        <Text variant="bodyStrong">{email}</Text>
+        <Text variant="small" color="textSecondary">
+          {isPremium ? 'Premium' : 'Free'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    marginBottom: SPACING.xs,
+    paddingBottom: SPACING.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,58 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { getSignInErrorText } from '@silkfold/core/account/signInText';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { TextField } from '../../components/TextField';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSignInStore } from '../../hooks/useStores';
+
+export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode {
+  const navigation = useNavigation();
+  const signIn = useSignInStore((state) => state);
+  const time = useCurrentTime();
+  const [emailText, setEmailText] = useState(initialEmail);
+
+  // Code entry shows the errors while it covers this screen.
+  const error = useIsFocused() ? signIn.error : null;
+  const errorText = getSignInErrorText({ ...signIn, error }, time);
+  const isEmailInvalid = error === 'missing-email' || error === 'invalid-email';
+  const canRetry = error === 'unreachable' || error === 'mail-unavailable';
+
+  function changeEmail(text: string): void {
+    setEmailText(text);
+    signIn.clearError();
+  }
+
+  async function sendCode(): Promise<void> {
+    const isSent = await signIn.requestCode(emailText);
+    // A slow answer must not interrupt what the user has moved on to.
+    if (isSent && navigation.isFocused()) navigation.navigate('CodeEntry');
+  }
+
+  return (
+    <>
+      <Field error={isEmailInvalid ? null : errorText}>
+        <TextField
+          label="Email"
+          value={emailText}
+          error={isEmailInvalid ? errorText : null}
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onChangeText={changeEmail}
+          onSubmitEditing={sendCode}
+        />
+      </Field>
+      <Button
+        label={canRetry ? 'Retry' : 'Send code'}
+        isBusy={signIn.pendingRequest !== null}
+        onPress={sendCode}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatCount } from '@silkfold/core/scarf/labels';
+import type { ReactNode } from 'react';
+
+import { useAccountAction } from './useAccountAction';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
+import { useAccountStore, useSyncStore } from '../../hooks/useStores';
+
+interface SignOutSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode {
+  const signOut = useAccountAction(useAccountStore((state) => state.signOut));
+  const unsyncedScarfCount = useSyncStore((state) => state.unsyncedScarfCount);
+  const missingPhotoCount = useSyncStore((state) => state.missingPhotoCount);
+
+  function closeSheet(): void {
+    signOut.clearError();
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title="Sign out?"
+      message="Your scarves stay on this device, and you can still edit them. Syncing stops until you sign in again."
+      confirmLabel="Sign out"
+      isBusy={signOut.isBusy}
+      onConfirm={signOut.run}
+      onClose={closeSheet}
+    >
+      {unsyncedScarfCount > 0 && (
+        <Notice
+          icon="cloud-upload-outline"
+          message={`${formatCount(unsyncedScarfCount, 'scarf has', 'scarves have')} changes that are only on this device so far.`}
+        />
+      )}
+      {missingPhotoCount > 0 && (
+        <Notice
+          icon="cloud-download-outline"
+          message={`${formatCount(missingPhotoCount, 'photograph has', 'photographs have')} not reached this device yet.`}
+        />
+      )}
+      {signOut.errorText ? <Notice tone="error" message={signOut.errorText} /> : null}
+    </ConfirmSheet>
+  );
+}

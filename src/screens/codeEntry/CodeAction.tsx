@@ -1,0 +1,61 @@
+import { formatCountdown } from '@silkfold/core/account/signInText';
+import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSignInStore } from '../../hooks/useStores';
+
+const COUNTDOWN_INTERVAL_MS = 1_000;
+const PENDING_TEXT = {
+  'request-code': 'Sending a new code…',
+  'verify-code': 'Checking your code…',
+};
+
+interface CodeActionProps {
+  onResend: () => void;
+  onRetry: () => void;
+}
+
+/** The line under the boxes: the request in progress, Retry, the countdown or Resend. */
+export function CodeAction({ onResend, onRetry }: CodeActionProps): ReactNode {
+  const { colors } = useTheme();
+  const { pendingRequest, error, resendAvailableAt } = useSignInStore((state) => state);
+  const remainingMs = resendAvailableAt - useCurrentTime(COUNTDOWN_INTERVAL_MS);
+
+  if (pendingRequest !== null) {
+    return (
+      <View style={styles.status}>
+        <ActivityIndicator color={colors.primary} aria-hidden />
+        <Text color="textSecondary">{PENDING_TEXT[pendingRequest]}</Text>
+      </View>
+    );
+  }
+  if (error === 'unreachable' || error === 'mail-unavailable') {
+    return <Button label="Retry" icon="refresh" isCompact onPress={onRetry} />;
+  }
+  if (error === 'expired-code') return <Button label="Resend code" isCompact onPress={onResend} />;
+  if (remainingMs <= 0) {
+    return <Button label="Resend code" variant="secondary" isCompact onPress={onResend} />;
+  }
+  return (
+    <View style={styles.status}>
+      <Text color="textSecondary" style={styles.countdown}>
+        Resend in {formatCountdown(remainingMs)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+  },
+  countdown: { fontVariant: ['tabular-nums'] },
+});
