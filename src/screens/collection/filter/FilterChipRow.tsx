@@ -1,0 +1,81 @@
+import { listActiveFilters } from '@silkfold/core/collection/activeFilters';
+import {
+  FILTER_FIELD_LABELS,
+  toggleFilterValue,
+  type FilterField,
+} from '@silkfold/core/collection/filters';
+import { SPACING } from '@silkfold/core/theme/tokens';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FilterSheet } from './FilterSheet';
+import { useFilterSheet } from './useFilterSheet';
+import { Chip } from '../../../components/Chip';
+import { useQueryStore } from '../../../hooks/useStores';
+
+const CHIP_FIELDS: readonly FilterField[] = ['size', 'designer', 'season', 'year', 'status'];
+
+export function FilterChipRow(): ReactNode {
+  const filters = useQueryStore((state) => state.filters);
+  const sortedEntries = useQueryStore((state) => state.sortedEntries);
+  const updateQuery = useQueryStore((state) => state.updateQuery);
+  const sheet = useFilterSheet();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const activeFilters = listActiveFilters(filters, sortedEntries);
+
+  // Active filters come first, so a row that is scrolled to its end would hide them.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [filters]);
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.row}
+        contentContainerStyle={styles.content}
+      >
+        <Chip
+          icon="options-outline"
+          label={activeFilters.length > 0 ? `Filter · ${activeFilters.length}` : 'Filter'}
+          onPress={() => sheet.openSheet(null)}
+        />
+        {activeFilters.map(({ field, value, label }) => (
+          <Chip
+            key={`${field}:${value}`}
+            label={label}
+            aria-label={`Remove filter ${label}`}
+            isSelected
+            trailingIcon="close"
+            style={styles.activeChip}
+            onPress={() => updateQuery({ filters: toggleFilterValue(filters, field, value) })}
+          />
+        ))}
+        {CHIP_FIELDS.filter((field) => filters[field].length === 0).map((field) => (
+          <Chip
+            key={field}
+            label={FILTER_FIELD_LABELS[field]}
+            aria-label={`Filter by ${field}`}
+            trailingIcon="chevron-down"
+            onPress={() => sheet.openSheet(field)}
+          />
+        ))}
+      </ScrollView>
+      <FilterSheet sheet={sheet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 10,
+    paddingBottom: SPACING.xs,
+  },
+  activeChip: { maxWidth: 220 },
+});

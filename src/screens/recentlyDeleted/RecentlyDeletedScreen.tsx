@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  formatRemainingRetention,
+  getDeletedEntries,
+  type DeletedEntry,
+} from '@silkfold/core/collection/recentlyDeleted';
+import {
+  describeEntries,
+  NOTHING_DELETED_TEXT,
+  RETENTION_MESSAGE,
+} from '@silkfold/core/content/collection';
+import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { ScarfRow } from '../../components/ScarfRow';
+import { Screen, ScreenContent } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/AppContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useScarfActions } from '../../hooks/useScarfActions';
+import { useCollectionStore, useToastStore } from '../../hooks/useStores';
+import type { RootScreenProps } from '../../navigation/routes';
+import { layoutStyles } from '../../theme/layout';
+
+// Lets the last row scroll clear of the toast.
+const TOAST_INSET = SIZES.button + SPACING.xxl;
+
+export function RecentlyDeletedScreen({
+  navigation,
+}: RootScreenProps<'RecentlyDeleted'>): ReactNode {
+  const { restoreScarves } = useScarfActions();
+  const deletedEntries = useCollectionStore((state) => getDeletedEntries(state.entries));
+  const showToast = useToastStore((state) => state.showToast);
+
+  function viewScarves(ids: readonly string[]): void {
+    const [scarfId] = ids;
+    if (scarfId && ids.length === 1) {
+      navigation.navigate('ScarfDetail', { scarfId, completedAction: 'restored' });
+    } else {
+      navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true });
+    }
+  }
+
+  async function restoreEntries(entries: readonly DeletedEntry[]): Promise<void> {
+    const ids = entries.map((entry) => entry.id);
+    if (!(await restoreScarves(ids))) return;
+    showToast({
+      message: `${describeEntries(entries)} restored`,
+      action: { label: 'View', onPress: () => viewScarves(ids) },
+    });
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Recently deleted" />
+      {deletedEntries.length > 0 ? (
+        <DeletedList
+          entries={deletedEntries}
+          onRestore={(entries) => void restoreEntries(entries)}
+        />
+      ) : (
+        <ScreenContent>
+          <EmptyState icon="trash-outline" {...NOTHING_DELETED_TEXT} />
+        </ScreenContent>
+      )}
+    </Screen>
+  );
+}
+
+interface DeletedListProps {
+  entries: readonly DeletedEntry[];
+  onRestore: (entries: readonly DeletedEntry[]) => void;
+}
+
+function DeletedList({ entries, onRestore }: DeletedListProps): ReactNode {
+  const { getTime } = useServices();
+  const paddingBottom = useBottomInset() + TOAST_INSET;
+  const header = (
+    <View style={styles.header}>
+      <Text variant="small" color="textSecondary" style={layoutStyles.fill}>
+        {RETENTION_MESSAGE}
+      </Text>
+      {entries.length > 1 && (
+        <Button label="Restore all" variant="text" isCompact onPress={() => onRestore(entries)} />
+      )}
+    </View>
+  );
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[layoutStyles.column, { paddingBottom }]}
+      ListHeaderComponent={header}
+      renderItem={({ item: entry }) => (
+        <ScarfRow
+          entry={entry}
+          details={[formatRemainingRetention(entry.scarf.deletedAt, getTime())]}
+          accessory={
+            <Chip
+              label="Restore"
+              aria-label={`Restore ${entry.scarf.designName}`}
+              color="primary"
+              onPress={() => onRestore([entry])}
+            />
+          }
+          style={styles.row}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  row: { marginBottom: SPACING.sm },
+});
