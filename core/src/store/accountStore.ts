@@ -94,7 +94,8 @@ export function createAccountStore(
     },
   }));
 
-  accountStorage.store.subscribe((account) => {
+  function publishAccount(): void {
+    const account = accountStorage.store.getState();
     const { owner, signOutReason } = account;
     const previousSession = store.getState().session;
     const session = getActiveSession(account);
@@ -106,6 +107,13 @@ export function createAccountStore(
       signOutReason,
       ownerConflict: conflictingUser && describeOwnerConflict(repository, conflictingUser, owner),
     });
+  }
+
+  accountStorage.store.subscribe(publishAccount);
+  repository.store.subscribe(() => {
+    // The counts of a conflict follow the user's edits, but not the operation that resolves it.
+    const isDecided = accountStorage.store.getState().pendingOperation !== null;
+    if (store.getState().ownerConflict !== null && !isDecided) publishAccount();
   });
   return store;
 }

@@ -93,7 +93,13 @@ export function createSignInStore(
     if (email === null) return false;
     if (code.length < SIGN_IN_CODE_LENGTH) return reportError('incomplete-code');
     return runRequest('verify-code', async (auth) => {
-      await startSession(await auth.verifyCode(email, code));
+      const user = await auth.verifyCode(email, code);
+      try {
+        await startSession(user);
+      } catch (error) {
+        await auth.signOut();
+        throw error;
+      }
       store.setState(INITIAL_PROGRESS);
     });
   }

@@ -45,8 +45,11 @@ export async function retryRefusedScarves(
   refusedIds: readonly string[],
 ): Promise<SyncFailure | null> {
   const ids = new Set(refusedIds.flatMap((id) => [id, deriveRecoveryId(id)]));
+  const pendingIds = getPendingEntries(context, [...ids]).map((entry) => entry.id);
+  // The server also refuses an outdated copy in memory, of a scarf that another tab has pushed since.
+  await context.repository.reloadEntries(pendingIds);
   let failure: SyncFailure | null = null;
-  for (const entry of getPendingEntries(context, [...ids])) {
+  for (const entry of getPendingEntries(context, pendingIds)) {
     if (await pushEntries(context, [entry])) continue;
     failure = 'refused';
     // The cause may be a tombstone older than the cursor, so the next pull reads everything once.

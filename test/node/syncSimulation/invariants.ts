@@ -1,0 +1,88 @@
+import { getMediaKey } from '@silkfold/core/backend/mediaKeys';
+import { deriveRecoveryId } from '@silkfold/core/scarf/recoveryId';
+
+import { isNewerVersion } from './createHistory';
+
+function listTombstones(server) {
+  return server.database.listDocuments('scarves').filter((scarf) => scarf.isTombstone);
+}
+
+/** Returns the synced content of each record by id. */
+function summarizeRecords(records) {
+  return Object.fromEntries(
+    records.map(({ id, updatedAt, revisionId, deletedAt, notes, order }) => [
+      id,
+      { updatedAt, revisionId, deletedAt, notes, order },
+    ]),
+  );
+}
+
+export function expectNothingPending({ devices }) {
+  for (const device of devices) {
+    expect(device.syncState).toMatchObject({
+      failure: null,
+      unsyncedScarfCount: 0,
+      missingPhotoCount: 0,
+    });
+  }
+}
+
+/** The server and every device hold exactly the winning version of each record that was not purged. */
+export function expectWinningVersions({ server, history, devices }) {
+  const purgedIds = listTombstones(server).map((tombstone) => tombstone.id);
+  const expectedRecords = summarizeRecords(
+    [...history.scarves.values()]
+      .filter((scarf) => !purgedIds.includes(scarf.id))
+      .flatMap((scarf) => [scarf, ...history.listPhotos(scarf.id)]),
+  );
+  const documents = ['scarves', 'photos'].flatMap((name) => server.database.listDocuments(name));
+  expect(summarizeRecords(documents.filter((document) => !document.isTombstone))).toEqual(
+    expectedRecords,
+  );
+  for (const { entries } of devices) {
+    expect(summarizeRecords(entries.flatMap((entry) => [entry.scarf, ...entry.photos]))).toEqual(
+      expectedRecords,
+    );
+  }
+}
+
+/** Work done after a purged deletion continues under the recovery id, and nothing else returns. */
+export function expectLaterWorkRecovered({ server, history }) {
+  for (const tombstone of listTombstones(server)) {
+    const scarf = history.scarves.get(tombstone.id);
+    const laterPhotos = history
+      .listPhotos(scarf.id)
+      .filter((photo) => isNewerVersion(photo, tombstone));
+    const recoveryId = deriveRecoveryId(scarf.id);
+    const recoveredScarf = history.scarves.get(recoveryId);
+
+    if (isNewerVersion(scarf, tombstone)) {
+      expect(recoveredScarf?.updatedAt).toBeGreaterThanOrEqual(scarf.updatedAt);
+    }
+    if (recoveredScarf)
+      expect(isNewerVersion(history.newestVersions.get(scarf.id), tombstone)).toBe(true);
+
+    const expectedPhotoIds = laterPhotos
+      .filter((photo) => photo.deletedAt === null && !history.acceptedPhotoIds.has(photo.id))
+      .map((photo) => deriveRecoveryId(photo.id));
+    expect(history.listPhotos(recoveryId).map((photo) => photo.id)).toEqual(
+      expect.arrayContaining(expectedPhotoIds),
+    );
+  }
+}
+
+/** Each live photo has the same two files on the server and on every device. */
+export function expectPhotoBytes({ server, devices }) {
+  for (const device of devices) {
+    const { files } = device.services.photoFiles;
+    for (const { id: scarfId, scarf } of device.entries) {
+      for (const { id: photoId, fileName, thumbnailFileName } of device.getPhotos(scarfId)) {
+        const identity = { ownerId: scarf.ownerId, scarfId, photoId };
+        expect([files.get(fileName), files.get(thumbnailFileName)]).toMatchObject([
+          { bytes: server.media.get(getMediaKey(identity, 'full')) },
+          { bytes: server.media.get(getMediaKey(identity, 'thumbnail')) },
+        ]);
+      }
+    }
+  }
+}
