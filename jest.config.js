@@ -27,6 +27,11 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test/phone,test/acceptance}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    // Timers run only when findBy or waitFor advances them, so no update happens outside act().
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...ESM_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
     ],

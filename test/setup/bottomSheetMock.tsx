@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
 // The real modal waits for native layout events, and the shipped mock is always open.
@@ -10,7 +11,11 @@ function BottomSheetModal({ ref, children, onDismiss }) {
       onDismiss();
     },
   }));
-  return isPresented && children;
+  return isPresented && <Portal>{children}</Portal>;
 }
 
-module.exports = { ...jest.requireActual('@gorhom/bottom-sheet/mock'), BottomSheetModal };
+module.exports = {
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
+};
