@@ -1,45 +1,38 @@
-import { RETENTION_DAYS } from '@silkfold/core/collection/recentlyDeleted';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { deleteWithUndo } from '@silkfold/core/collection/undoableChanges';
+import { getDeleteConfirmationText } from '@silkfold/core/content/collection';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from './Dialog';
-import { showSaveErrorToast, showToast } from './toastStore';
+import { showSaveErrorToast, showUndoToast } from './toastStore';
 import { useStores } from '../hooks/useStores';
 
 interface DeleteScarvesDialogProps {
   entries: readonly ScarfEntry[];
-  onDeleted: () => void;
-  onClose: () => void;
+  /** Called before the deletion is stored, so that a scarf's own page can be left first. */
+  onConfirm: () => void;
+  onCancel: () => void;
 }
 
 export function DeleteScarvesDialog({
   entries,
-  onDeleted,
-  onClose,
+  onConfirm,
+  onCancel,
 }: DeleteScarvesDialogProps): ReactElement {
-  const { deleteScarves, restoreScarves } = useStores().collection.getState();
-  const [isBusy, setIsBusy] = useState(false);
-  const subject =
-    entries.length === 1 ? `“${entries[0]?.scarf.designName}”` : formatScarfCount(entries.length);
+  const { collection } = useStores();
 
-  async function deleteEntries(): Promise<void> {
-    const ids = entries.map((entry) => entry.id);
-    setIsBusy(true);
-    await deleteScarves(ids);
-    onDeleted();
-    showToast({ message: `Deleted ${subject}`, onUndo: () => restoreScarves(ids) });
+  function deleteEntries(): void {
+    onConfirm();
+    deleteWithUndo(collection.getState(), entries).then(showUndoToast, showSaveErrorToast);
   }
 
   return (
     <ConfirmDialog
-      title={`Delete ${subject}?`}
-      message={`You can restore ${entries.length === 1 ? 'it' : 'them'} from Recently deleted for ${RETENTION_DAYS} days.`}
+      {...getDeleteConfirmationText(entries)}
       confirmLabel="Delete"
       isDestructive
-      isBusy={isBusy}
-      onConfirm={() => deleteEntries().catch(showSaveErrorToast).finally(onClose)}
-      onCancel={onClose}
+      onConfirm={deleteEntries}
+      onCancel={onCancel}
     />
   );
 }

@@ -22,7 +22,11 @@
   }
 
   .loading {
-    opacity: 0.12;
+    position: absolute;
+    inset: 0;
+    display: grid;
+    place-items: center;
+    opacity: 0.25;
     animation: fade-in 900ms ease-in-out infinite alternate;
   }
 

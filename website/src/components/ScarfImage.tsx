@@ -61,7 +61,13 @@ function ImageLayer({ scarfId, photo, variant }: ImageLayerProps): ReactElement 
     return <img src={url} alt="" draggable={false} className={className} />;
   }
   if (variant === 'full') return null;
-  if (!isUnavailable) return <BrandMark size="36%" className={clsx(styles.mark, styles.loading)} />;
+  if (!isUnavailable) {
+    return (
+      <span data-photo-loading className={styles.loading}>
+        <BrandMark size="36%" className={styles.mark} />
+      </span>
+    );
+  }
   return (
     <span className={styles.unavailable}>
       <Icon icon={cloudDownloadOutline} size={24} />

@@ -1,4 +1,7 @@
+import { findUnlockingSortOrder } from '@silkfold/core/collection/findUnlockingSortOrder';
 import { isDeletedEntry } from '@silkfold/core/collection/recentlyDeleted';
+import { SORT_ORDER_LABELS } from '@silkfold/core/collection/sort';
+import { DELETED_SCARF_TEXT, UNKNOWN_SCARF_TEXT } from '@silkfold/core/content/collection';
 import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
 import { selectIsScarfLocked } from '@silkfold/core/store/queryStore';
 import { lockClosedOutline, searchOutline, trashOutline } from 'ionicons/icons';
@@ -8,8 +11,8 @@ import { useLocation } from 'react-router';
 import { Button, ButtonLink } from './Button';
 import { EmptyState } from './EmptyState';
 import { FirstSyncGate } from './FirstSyncGate';
-import { Notice } from './Notice';
 import { DocumentTitle } from './Page';
+import { Pill } from './Pill';
 import { showSaveErrorToast } from './toastStore';
 import { useQueryPath } from '../hooks/useQueryPath';
 import { useCollectionStore, useQueryStore } from '../hooks/useStores';
@@ -22,15 +25,10 @@ export function UnavailableScarf({ scarfId }: { scarfId: string }): ReactElement
     isDeletedEntry(state.entries.get(scarfId) ?? null),
   );
   if (isDeleted) return <DeletedScarf scarfId={scarfId} />;
-  if (isLocked) return <LockedScarf />;
+  if (isLocked) return <LockedScarf scarfId={scarfId} />;
   return (
     <FirstSyncGate>
-      <EmptyState
-        icon={searchOutline}
-        titleTag="h1"
-        title="We can’t find that scarf"
-        message="It may have been removed for good, or belong to another account."
-      >
+      <EmptyState icon={searchOutline} titleTag="h1" {...UNKNOWN_SCARF_TEXT}>
         <DocumentTitle title="Scarf not found" />
         <ButtonLink to="/">Go to your collection</ButtonLink>
       </EmptyState>
@@ -38,24 +36,21 @@ export function UnavailableScarf({ scarfId }: { scarfId: string }): ReactElement
   );
 }
 
-function LockedScarf(): ReactElement {
+function LockedScarf({ scarfId }: { scarfId: string }): ReactElement {
   const locationState = useLocation().state as { isSaved?: boolean } | null;
-  const sortOrder = useQueryStore((state) => state.sortOrder);
+  const sortOrder = useQueryStore((state) => findUnlockingSortOrder(scarfId, state.sortedEntries));
   return (
     <EmptyState
       icon={lockClosedOutline}
-      illustration={locationState?.isSaved && <Notice tone="success">Saved</Notice>}
+      illustration={locationState?.isSaved && <Pill tone="synced" text="Saved" />}
       titleTag="h1"
       {...LOCKED_SCARF_TEXT}
     >
       <DocumentTitle title="Locked scarf" />
       <ButtonLink to="/premium">See Premium</ButtonLink>
-      {sortOrder !== 'recently-added' && (
-        <ButtonLink
-          variant="secondary"
-          to={`?${createQueryParams({ sortOrder: 'recently-added' })}`}
-        >
-          Sort by recently added
+      {sortOrder && (
+        <ButtonLink variant="secondary" to={`?${createQueryParams({ sortOrder })}`}>
+          Sort by {SORT_ORDER_LABELS[sortOrder].toLowerCase()}
         </ButtonLink>
       )}
     </EmptyState>
@@ -66,12 +61,7 @@ function DeletedScarf({ scarfId }: { scarfId: string }): ReactElement {
   const restoreScarves = useCollectionStore((state) => state.restoreScarves);
   const appendQuery = useQueryPath();
   return (
-    <EmptyState
-      icon={trashOutline}
-      titleTag="h1"
-      title="This scarf was deleted"
-      message="It is in Recently deleted, with its photographs, and you can still bring it back."
-    >
+    <EmptyState icon={trashOutline} titleTag="h1" {...DELETED_SCARF_TEXT}>
       <DocumentTitle title="Deleted scarf" />
       <Button onClick={() => restoreScarves([scarfId]).catch(showSaveErrorToast)}>Restore</Button>
       <ButtonLink variant="secondary" to={appendQuery('/')}>

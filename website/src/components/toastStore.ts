@@ -1,3 +1,5 @@
+import type { UndoableChange } from '@silkfold/core/collection/undoableChanges';
+import { CHANGE_FAILED_MESSAGE } from '@silkfold/core/content/collection';
 import { createStore } from 'zustand/vanilla';
 
 export interface Toast {
@@ -18,10 +20,11 @@ export function showToast(toast: Toast): void {
 }
 
 export function showSaveErrorToast(): void {
-  showToast({
-    tone: 'error',
-    message: 'That change could not be saved. Check that this device has free space and try again.',
-  });
+  showToast({ tone: 'error', message: CHANGE_FAILED_MESSAGE });
+}
+
+export function showUndoToast({ message, undoChange }: UndoableChange): void {
+  showToast({ message, onUndo: undoChange });
 }
 
 export function dismissToast(): void {

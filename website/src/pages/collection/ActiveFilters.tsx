@@ -1,5 +1,5 @@
-import { getFilterOptions } from '@silkfold/core/collection/filterOptions';
-import { EMPTY_FILTERS, FILTER_FIELDS, toggleFilterValue } from '@silkfold/core/collection/filters';
+import { listActiveFilters } from '@silkfold/core/collection/activeFilters';
+import { EMPTY_FILTERS, toggleFilterValue } from '@silkfold/core/collection/filters';
 import { close } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -12,14 +12,8 @@ import { useQueryStore } from '../../hooks/useStores';
 export function ActiveFilters(): ReactElement | null {
   const { changeQuery } = useCollectionUrl();
   const filters = useQueryStore((state) => state.filters);
-  const optionsByField = useQueryStore((state) => getFilterOptions(state.sortedEntries));
-  const chips = FILTER_FIELDS.flatMap((field) =>
-    filters[field].map((value) => ({
-      field,
-      value,
-      label: optionsByField[field].find((option) => option.value === value)?.label ?? value,
-    })),
-  );
+  const entries = useQueryStore((state) => state.sortedEntries);
+  const chips = listActiveFilters(filters, entries);
   if (chips.length === 0) return null;
 
   return (

@@ -1,5 +1,10 @@
 import { EMPTY_FILTERS } from '@silkfold/core/collection/filters';
 import { warmSearchCache } from '@silkfold/core/collection/search';
+import {
+  getNoResultsText,
+  getUnreadableText,
+  PREMIUM_ENDED_TEXT,
+} from '@silkfold/core/content/collection';
 import { add, searchOutline } from 'ionicons/icons';
 import { useEffect, type ReactElement } from 'react';
 
@@ -16,9 +21,15 @@ import { useSelection } from './useSelection';
 import { Button, ButtonLink } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
+import { Notice } from '../../components/Notice';
 import { DocumentTitle } from '../../components/Page';
 import { ScarfFan } from '../../components/ScarfFan';
-import { useQueryStore, useStores } from '../../hooks/useStores';
+import {
+  useCollectionStore,
+  useEntitlementStore,
+  useQueryStore,
+  useStores,
+} from '../../hooks/useStores';
 
 export function CollectionPage(): ReactElement {
   const isEmpty = useQueryStore((state) => state.sortedEntries.length === 0);
@@ -48,12 +59,13 @@ function CollectionBrowser(): ReactElement {
       <div className={styles.results}>
         <Toolbar selection={selection} />
         <ActiveFilters />
+        <CollectionNotices />
         {selection.isActive && <SelectionBar selection={selection} />}
         <div className={styles.entries}>
           {visibleEntries.length > 0 && (
             <EntryList entries={visibleEntries} selection={selection} />
           )}
-          {visibleEntries.length === 0 && <NoResults hasLockedMatches={lockedCount > 0} />}
+          {visibleEntries.length === 0 && <NoResults lockedCount={lockedCount} />}
         </div>
         {lockedCount > 0 && <LockedBanner lockedCount={lockedCount} />}
       </div>
@@ -61,14 +73,25 @@ function CollectionBrowser(): ReactElement {
   );
 }
 
-function NoResults({ hasLockedMatches }: { hasLockedMatches: boolean }): ReactElement {
+function CollectionNotices(): ReactElement[] {
+  const unreadableCount = useCollectionStore((state) => state.unreadableIds.length);
+  const hasPremiumEnded = useEntitlementStore((state) => state.hasEnded);
+  const hasLockedMatches = useQueryStore((state) => state.lockedCount > 0);
+  const notices = [
+    ...(unreadableCount > 0 ? [getUnreadableText(unreadableCount)] : []),
+    ...(hasPremiumEnded && hasLockedMatches ? [PREMIUM_ENDED_TEXT] : []),
+  ];
+  return notices.map(({ title, message }) => (
+    <Notice key={title} tone="warning" title={title}>
+      {message}
+    </Notice>
+  ));
+}
+
+function NoResults({ lockedCount }: { lockedCount: number }): ReactElement {
   const { changeQuery } = useCollectionUrl();
   return (
-    <EmptyState
-      icon={searchOutline}
-      title={hasLockedMatches ? 'No matches in your first ten' : 'No scarves match'}
-      message="Try another word, or fewer filters. Search looks in names, designers, materials, sources and stories."
-    >
+    <EmptyState icon={searchOutline} {...getNoResultsText(lockedCount)}>
       <Button
         variant="secondary"
         onClick={() => changeQuery({ searchText: '', filters: EMPTY_FILTERS })}

@@ -1,4 +1,5 @@
 import { formatLockedCount } from '@silkfold/core/collection/freeLimit';
+import { getLockedBannerMessage } from '@silkfold/core/content/collection';
 import { chevronForward, lockClosed } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
@@ -13,8 +14,8 @@ export function LockedBanner({ lockedCount }: { lockedCount: number }): ReactEle
         <Icon icon={lockClosed} />
       </span>
       <span className={styles.text}>
-        <span className={styles.title}>{formatLockedCount(lockedCount)}</span> They are saved, and
-        stay saved.
+        <span className={styles.title}>{formatLockedCount(lockedCount)}</span>{' '}
+        {getLockedBannerMessage(lockedCount)}
       </span>
       <Icon icon={chevronForward} />
     </Link>

@@ -1,5 +1,6 @@
+import { setStatusWithUndo } from '@silkfold/core/collection/undoableChanges';
 import { SCARF_STATUSES, type ScarfStatus } from '@silkfold/core/scarf/fields';
-import { formatNumber, formatScarfCount, STATUS_LABELS } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/scarf/labels';
 import { close, pricetagOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 
@@ -9,14 +10,14 @@ import { Button, IconButton } from '../../components/Button';
 import { DeleteScarvesDialog } from '../../components/DeleteScarvesDialog';
 import { Menu, MenuItem } from '../../components/Menu';
 import { StatusBadge } from '../../components/StatusBadge';
-import { showSaveErrorToast, showToast } from '../../components/toastStore';
+import { showSaveErrorToast, showUndoToast } from '../../components/toastStore';
 import { useShortcuts } from '../../hooks/useShortcuts';
-import { useCollectionStore, useQueryStore } from '../../hooks/useStores';
+import { useQueryStore, useStores } from '../../hooks/useStores';
 
 export function SelectionBar({ selection }: { selection: Selection }): ReactElement {
   const { selectedEntries, selectEntries, endSelection } = selection;
   const visibleEntries = useQueryStore((state) => state.visibleEntries);
-  const setStatuses = useCollectionStore((state) => state.setStatuses);
+  const { collection } = useStores();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isEmpty = selectedEntries.length === 0;
   const isAllSelected = !isEmpty && selectedEntries.length === visibleEntries.length;
@@ -24,13 +25,8 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
   useShortcuts({ Escape: endSelection, 'Mod+a': () => selectEntries(visibleEntries) });
 
   async function changeStatus(status: ScarfStatus): Promise<void> {
-    const previousStatuses = new Map(selectedEntries.map(({ id, scarf }) => [id, scarf.status]));
-    await setStatuses(new Map(selectedEntries.map(({ id }) => [id, status])));
+    showUndoToast(await setStatusWithUndo(collection.getState(), selectedEntries, status));
     endSelection();
-    showToast({
-      message: `${formatScarfCount(selectedEntries.length)} marked ${STATUS_LABELS[status]}`,
-      onUndo: () => setStatuses(previousStatuses),
-    });
   }
 
   const statusButton = (
@@ -74,8 +70,8 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
       {isConfirmingDelete && (
         <DeleteScarvesDialog
           entries={selectedEntries}
-          onDeleted={endSelection}
-          onClose={() => setIsConfirmingDelete(false)}
+          onConfirm={endSelection}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </section>

@@ -1,5 +1,5 @@
 import { SORT_ORDER_LABELS, SORT_ORDERS, type SortOrder } from '@silkfold/core/collection/sort';
-import { formatNumber, formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatResultCount } from '@silkfold/core/content/collection';
 import { clsx } from 'clsx';
 import { bookOutline, checkmarkCircleOutline, gridOutline, listOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
@@ -28,8 +28,7 @@ export function Toolbar({ selection }: { selection: Selection }): ReactElement {
       <div className={styles.heading}>
         <h1 className={styles.title}>Collection</h1>
         <p role="status" className={styles.count}>
-          {visibleCount < totalCount && `${formatNumber(visibleCount)} of `}
-          {formatScarfCount(totalCount)}
+          {formatResultCount(visibleCount, totalCount)}
         </p>
       </div>
       <div className={styles.controls}>

@@ -1,10 +1,13 @@
 import {
   formatRemainingRetention,
   getDeletedEntries,
-  RETENTION_DAYS,
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import {
+  describeEntries,
+  NOTHING_DELETED_TEXT,
+  RETENTION_MESSAGE,
+} from '@silkfold/core/content/collection';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import { clsx } from 'clsx';
 import { trashOutline } from 'ionicons/icons';
@@ -27,7 +30,7 @@ export function RecentlyDeletedPage(): ReactElement {
 
   function restoreEntries(entries: readonly DeletedEntry[]): void {
     restoreScarves(entries.map((entry) => entry.id)).then(
-      () => showToast({ message: `${formatScarfCount(entries.length)} restored` }),
+      () => showToast({ message: `${describeEntries(entries)} restored` }),
       showSaveErrorToast,
     );
   }
@@ -40,17 +43,13 @@ export function RecentlyDeletedPage(): ReactElement {
   return (
     <Page
       title="Recently deleted"
-      description={`Scarves stay here for ${RETENTION_DAYS} days, and are then removed for good.`}
+      description={RETENTION_MESSAGE}
       backLink={<BackLink to="/">Collection</BackLink>}
       actions={restoreAllButton}
       width="narrow"
     >
       {deletedEntries.length === 0 ? (
-        <EmptyState
-          icon={trashOutline}
-          title="Nothing here"
-          message="If you delete a scarf by mistake, you can bring it back from this page."
-        />
+        <EmptyState icon={trashOutline} {...NOTHING_DELETED_TEXT} />
       ) : (
         <VirtualGrid
           items={deletedEntries}

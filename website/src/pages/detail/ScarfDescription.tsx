@@ -75,8 +75,8 @@ function ScarfActions({ entry }: { entry: ScarfEntry }): ReactElement {
       {isConfirmingDelete && (
         <DeleteScarvesDialog
           entries={[entry]}
-          onDeleted={() => void navigate(appendQuery('/'), { replace: true, flushSync: true })}
-          onClose={() => setIsConfirmingDelete(false)}
+          onConfirm={() => void navigate(appendQuery('/'), { replace: true, flushSync: true })}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </div>

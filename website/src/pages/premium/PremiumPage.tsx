@@ -1,3 +1,4 @@
+import { PREMIUM_ENDED_TEXT } from '@silkfold/core/content/collection';
 import { PREMIUM_BENEFITS, PREMIUM_HEADLINE } from '@silkfold/core/content/premium';
 import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
 import { formatTimestampDate } from '@silkfold/core/scarf/dates';
@@ -93,8 +94,8 @@ function PurchaseInstructions(): ReactElement {
   return (
     <>
       {hasEnded && (
-        <Notice tone="warning" title="Your Premium has ended">
-          Nothing has been deleted.
+        <Notice tone="warning" title={PREMIUM_ENDED_TEXT.title}>
+          {PREMIUM_ENDED_TEXT.message}
         </Notice>
       )}
       <Notice icon={phonePortraitOutline} title="Premium is bought in the app">

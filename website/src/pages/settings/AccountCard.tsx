@@ -1,6 +1,5 @@
-import { formatNumber } from '@silkfold/core/scarf/labels';
-import { getLivePhotos } from '@silkfold/core/scarf/photos';
-import { formatLastSync, formatWaiting, SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
+import { getAccountFields } from '@silkfold/core/account/accountFields';
+import { SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
 import { syncOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 
@@ -20,19 +19,11 @@ export function AccountCard(): ReactElement {
   const sync = useSyncStore((state) => state);
   const entries = useQueryStore((state) => state.sortedEntries);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
-  const photoCount = entries.reduce((count, entry) => count + getLivePhotos(entry).length, 0);
 
   return (
     <Card title="Account">
       <AccountSummary avatarSize={48} />
-      <FactList
-        fields={[
-          { label: 'Last sync', value: formatLastSync(sync.lastSyncAt, { time, locale }) },
-          { label: 'Waiting to sync', value: formatWaiting(sync) },
-          { label: 'Scarves', value: formatNumber(entries.length) },
-          { label: 'Photographs', value: formatNumber(photoCount) },
-        ]}
-      />
+      <FactList fields={getAccountFields(sync, entries, { time, locale })} />
       {sync.failure && <Notice tone="warning">{SYNC_FAILURE_TEXT[sync.failure]}</Notice>}
       <div className={styles.actions}>
         <Button
