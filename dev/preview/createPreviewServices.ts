@@ -2,22 +2,30 @@ import { createUnavailableBilling } from '@silkfold/core/premium/billing';
 import { v4 as uuidv4 } from 'uuid';
 
 import { createPreviewStorage } from './createPreviewStorage';
+import { createEmulatorBackend } from '../firebase/createEmulatorBackend';
+import { createPreviewExportServices } from './export/createPreviewExportServices';
+import { createPreviewImportServices } from './import/createPreviewImportServices';
 import { openPreviewPhotoFileStore } from './openPreviewPhotoFileStore';
 import { PreviewRefreshControl } from './PreviewRefreshControl';
 import appConfig from '../../app.json';
 import { createDeviceAppEvents } from '../../src/services/createDeviceAppEvents';
 import { getDeviceRegion } from '../../src/services/getDeviceRegion';
 import type { AppServices } from '../../src/services/services';
+import { getBackendPorts, WEBSITE_PORT } from '../backend/ports';
 
 /** Returns the phone's services with a stand-in for each one that a browser lacks. */
 export async function createPreviewServices(parameters: URLSearchParams): Promise<AppServices> {
   const deviceName = `silkfold-device-${parameters.get('device') ?? 1}`;
   const photoFiles = await openPreviewPhotoFileStore(deviceName);
+  const host = window.location.hostname;
+  const ports = getBackendPorts(parameters.get('backend') ?? undefined);
   return {
+    ...createPreviewExportServices({ photoFiles }),
+    ...createPreviewImportServices(),
     clientKind: 'phone',
     storage: createPreviewStorage(deviceName),
     photoFiles,
-    backend: null,
+    backend: createEmulatorBackend({ host, ports, appName: deviceName }),
     billing: createUnavailableBilling(),
     appEvents: createDeviceAppEvents(),
     region: getDeviceRegion(),
@@ -31,6 +39,6 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
         appearance === 'system' ? 'light dark' : appearance;
     },
     appVersion: appConfig.expo.version,
-    websiteUrl: null,
+    websiteUrl: `http://${host}:${WEBSITE_PORT}`,
   };
 }

@@ -2,10 +2,13 @@ import { createUnavailableBilling } from '@silkfold/core/premium/billing';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, RefreshControl } from 'react-native';
 
+import { createDeviceBackend } from './backend/createDeviceBackend';
 import { createDeviceAppEvents } from './createDeviceAppEvents';
 import { createDevicePhotoFileStore } from './createDevicePhotoFileStore';
 import { createDeviceStorage } from './createDeviceStorage';
+import { createExportServices } from './export/createExportServices';
 import { getDeviceRegion } from './getDeviceRegion';
+import { createImportServices } from './import/createImportServices';
 import { playHaptic } from './playHaptic';
 import type { AppServices } from './services';
 import appConfig from '../../app.json';
@@ -14,10 +17,12 @@ import appConfig from '../../app.json';
 export function createDeviceServices(): AppServices {
   const photoFiles = createDevicePhotoFileStore();
   return {
+    ...createExportServices({ photoFiles }),
+    ...createImportServices(),
     clientKind: 'phone',
     storage: createDeviceStorage(),
     photoFiles,
-    backend: null,
+    backend: createDeviceBackend(),
     billing: createUnavailableBilling(),
     appEvents: createDeviceAppEvents(),
     region: getDeviceRegion(),

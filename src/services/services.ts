@@ -4,6 +4,9 @@ import type { Settings } from '@silkfold/core/store/settingsStore';
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import type { ExportServices } from './export/exportServices';
+import type { ImportServices } from './import/importServices';
+
 export interface DevicePhotoFileStore extends PhotoFileStore {
   /** Returns the file's current URI. Never store it: the iOS container path changes on update. */
   getFileUri(fileName: string): string;
@@ -12,7 +15,7 @@ export interface DevicePhotoFileStore extends PhotoFileStore {
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
 /** Everything outside the process that the phone app needs. An entry point passes it to App. */
-export interface AppServices extends CoreServices {
+export interface AppServices extends CoreServices, ExportServices, ImportServices {
   photoFiles: DevicePhotoFileStore;
   RefreshControl: ComponentType<RefreshControlProps>;
   playHaptic: (effect: HapticEffect) => void;

@@ -1,12 +1,16 @@
 import { RefreshControl } from 'react-native';
 
 import { createFakeCoreServices } from './createFakeCoreServices';
+import { createFakeExportServices } from './createFakeExportServices';
+import { createFakeImportServices } from './createFakeImportServices';
 
 /** Returns the AppServices of a freshly installed app. */
 export function createFakeAppServices(overrides = {}) {
   const coreServices = createFakeCoreServices(overrides);
   return {
     ...coreServices,
+    ...createFakeExportServices(),
+    ...createFakeImportServices(),
     RefreshControl,
     playHaptic: jest.fn(),
     setNativeAppearance: jest.fn(),

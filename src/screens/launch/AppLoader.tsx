@@ -4,12 +4,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { useStores } from '../../context/AppContext';
+import { useServices, useStores } from '../../context/AppContext';
 import { FONT_ASSETS } from '../../theme/typography';
 
 /** Keeps the splash screen up until the fonts and the collection have loaded. */
 export function AppLoader({ children }: { children: ReactNode }): ReactNode {
   const stores = useStores();
+  const { exportFiles } = useServices();
   const { showBoundary } = useErrorBoundary();
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -19,7 +20,12 @@ export function AppLoader({ children }: { children: ReactNode }): ReactNode {
       .finally(hideSplashScreen);
   }, [stores, showBoundary]);
 
-  useEffect(() => (isLoaded ? stores.startBackgroundTasks() : undefined), [isLoaded, stores]);
+  useEffect(() => {
+    if (!isLoaded) return;
+    // A failed deletion runs again at the next launch.
+    exportFiles.deleteExpiredFiles().catch(() => undefined);
+    return stores.startBackgroundTasks();
+  }, [isLoaded, stores, exportFiles]);
 
   return isLoaded ? children : null;
 }
