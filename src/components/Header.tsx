@@ -12,9 +12,16 @@ interface StackHeaderProps {
   /** Defaults to the Back button. */
   left?: ReactNode;
   right?: ReactNode;
+  /** Centre content, in place of a title. */
+  children?: ReactNode;
 }
 
-export function StackHeader({ title, left = <BackButton />, right }: StackHeaderProps): ReactNode {
+export function StackHeader({
+  title,
+  left = <BackButton />,
+  right,
+  children,
+}: StackHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{left}</View>
@@ -29,7 +36,9 @@ export function StackHeader({ title, left = <BackButton />, right }: StackHeader
           >
             {title}
           </Text>
-        ) : null}
+        ) : (
+          children
+        )}
       </View>
       <View style={styles.side}>{right}</View>
     </View>

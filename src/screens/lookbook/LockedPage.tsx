@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatLockedCount } from '@silkfold/core/collection/freeLimit';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenContent } from '../../components/Screen';
+
+export function LockedPage({ lockedCount }: { lockedCount: number }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScreenContent>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={formatLockedCount(lockedCount)}
+        message="Everything is saved. The free version shows your first ten; Premium opens every page."
+      >
+        <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
+      </EmptyState>
+    </ScreenContent>
+  );
+}

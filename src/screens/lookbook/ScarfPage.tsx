@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { fitPhotoFrame, getCoverPhoto } from '@silkfold/core/scarf/photos';
+import type { ScarfEntry } from '@silkfold/core/scarf/schema';
+import { SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScarfImage } from '../../components/ScarfImage';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+
+const MAX_PHOTO_HEIGHT_RATIO = 0.55;
+
+export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
+  const navigation = useNavigation();
+  const { background } = useTheme().colors;
+  const { width, height } = useWindowDimensions();
+  const { designName, designer, year, notes } = entry.scarf;
+  const photo = getCoverPhoto(entry);
+  const frameSize = fitPhotoFrame(photo, {
+    width: width - 2 * SPACING.xxl,
+    height: height * MAX_PHOTO_HEIGHT_RATIO,
+  });
+  const byline = [designer, year].filter(Boolean).join(' · ');
+
+  function openPhotoViewer(): void {
+    navigation.navigate('PhotoViewer', { scarfId: entry.id, photoIndex: 0 });
+  }
+
+  const image = <ScarfImage photo={photo} variant="full" style={[styles.photo, frameSize]} />;
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content} indicatorStyle="white">
+        {photo ? (
+          <Touchable aria-label={`Zoom in on ${designName}`} onPress={openPhotoViewer}>
+            {image}
+          </Touchable>
+        ) : (
+          image
+        )}
+        <View style={styles.text}>
+          {byline !== '' && (
+            <Text variant="overline" color="primary" align="center">
+              {byline}
+            </Text>
+          )}
+          <Text role="heading" variant="display" align="center">
+            {designName}
+          </Text>
+          {notes !== '' && (
+            <Text variant="storyItalic" align="center" style={styles.story}>
+              {notes}
+            </Text>
+          )}
+        </View>
+      </ScrollView>
+      <LinearGradient colors={[`${background}00`, background]} style={styles.bottomGradient} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxxl,
+    padding: SPACING.xxl,
+    paddingTop: SPACING.md,
+  },
+  photo: { boxShadow: SHADOWS.floating, pointerEvents: 'none' },
+  text: { gap: SPACING.md, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  story: { opacity: 0.88 },
+  bottomGradient: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: SPACING.xxl,
+    pointerEvents: 'none',
+  },
+});
