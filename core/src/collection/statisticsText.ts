@@ -1,0 +1,75 @@
+import type { CollectionStatistics, YearCount } from './statistics';
+import { getMaxCount } from './statisticsBreakdowns';
+import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
+
+export const STATISTICS_TEASER_TEXT = {
+  title: 'Your collection, in figures',
+  message:
+    'See what you have spent, the designers you return to, and how your collection has grown year by year.',
+} as const;
+
+export const EMPTY_STATISTICS_TEXT = {
+  title: 'Nothing to count yet',
+  message: 'Add your first scarf, and its designer, season and price will start to show here.',
+} as const;
+
+export const BREAKDOWN_TEXT = {
+  designers: {
+    title: 'Designers',
+    noun: 'designer',
+    emptyHint: 'Record who designed a scarf to see whom you collect most.',
+  },
+  seasons: {
+    title: 'Seasons',
+    noun: 'season',
+    emptyHint: 'Record a scarf’s season to see which way you lean.',
+  },
+  decades: {
+    title: 'Decades',
+    noun: 'decade',
+    emptyHint: 'Record a scarf’s year to see the decades you collect.',
+  },
+} as const;
+
+export type BreakdownName = keyof typeof BREAKDOWN_TEXT;
+
+export const NO_SPEND_TEXT = 'No prices recorded yet';
+
+export function formatWantCount(wantCount: number): string {
+  return `${wantCount === 0 ? 'None' : formatNumber(wantCount)} on the wish list`;
+}
+
+export function formatUnpricedCount(unpricedCount: number): string {
+  return `${formatNumber(unpricedCount)} without a price`;
+}
+
+export function describeCount({ label, count }: { label: string | number; count: number }): string {
+  return `${label}: ${formatScarfCount(count)}`;
+}
+
+/** Returns the text equivalent of the chart. It omits empty years. */
+export function describeAcquisitions(acquisitions: readonly YearCount[]): string {
+  const years = acquisitions
+    .filter(({ count }) => count > 0)
+    .map(({ year, count }) => describeCount({ label: year, count }));
+  return `Bar chart of acquisitions per year. ${years.join('. ')}.`;
+}
+
+/** Names the busiest year if there is exactly one, and what the chart leaves out. It may be empty. */
+export function formatChartCaption({ acquisitions, undatedCount }: CollectionStatistics): string {
+  if (acquisitions.length === 0)
+    return 'Record when you acquired a scarf to see your collection grow.';
+
+  const maxCount = getMaxCount(acquisitions);
+  const [busiestYear, tiedYear] = acquisitions.filter(({ count }) => count === maxCount);
+  const sentences = [];
+  if (busiestYear && !tiedYear && acquisitions.length > 1) {
+    sentences.push(
+      `Your busiest year was ${busiestYear.year}, with ${formatScarfCount(maxCount)}.`,
+    );
+  }
+  if (undatedCount > 0) {
+    sentences.push(`${formatCount(undatedCount, 'scarf has', 'scarves have')} no date.`);
+  }
+  return sentences.join(' ');
+}

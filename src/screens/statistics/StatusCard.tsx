@@ -1,0 +1,67 @@
+import type { StatusRow } from '@silkfold/core/collection/statisticsBreakdowns';
+import { describeCount } from '@silkfold/core/collection/statisticsText';
+import { formatNumber } from '@silkfold/core/scarf/labels';
+import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StackedStatusBar } from './StackedStatusBar';
+import { Card } from '../../components/Card';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+interface StatusCardProps {
+  rows: readonly StatusRow[];
+  onSelect: (row: StatusRow) => void;
+}
+
+export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
+  function renderRow(row: StatusRow): ReactNode {
+    return (
+      <Touchable
+        key={row.status}
+        aria-label={describeCount(row)}
+        disabled={row.count === 0}
+        style={styles.item}
+        onPress={() => onSelect(row)}
+      >
+        <StatusBadge status={row.status} />
+        <Text variant="bodyStrong">{formatNumber(row.count)}</Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        Status
+      </Text>
+      <StackedStatusBar rows={rows} />
+      {/* The legend wraps in pairs, so that one status is never left alone on a line. */}
+      <View style={styles.legend}>
+        <View style={styles.pair}>{rows.slice(0, 2).map(renderRow)}</View>
+        <View style={styles.pair}>{rows.slice(2).map(renderRow)}</View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: -SPACING.sm },
+  pair: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    maxWidth: '100%',
+  },
+  item: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    minHeight: SIZES.touchTarget,
+  },
+});

@@ -1,0 +1,70 @@
+import type { CollectionStatistics } from '@silkfold/core/collection/statistics';
+import {
+  formatUnpricedCount,
+  formatWantCount,
+  NO_SPEND_TEXT,
+} from '@silkfold/core/collection/statisticsText';
+import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatPrice } from '@silkfold/core/scarf/money';
+import { SPACING } from '@silkfold/core/theme/tokens';
+import { splitIntoBatches } from '@silkfold/core/utils/batches';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/AppContext';
+
+// A longer total does not fit on one line of a 320-point screen in the title size.
+const MAX_TITLE_LENGTH = 16;
+const TOTALS_PER_LINE = 2;
+const MAX_SIDE_BY_SIDE_CURRENCY_COUNT = 5;
+
+export function TotalCards({ statistics }: { statistics: CollectionStatistics }): ReactNode {
+  const { scarfCount, wantCount, spend, unpricedCount } = statistics;
+  const { locale } = useServices().region;
+  const [mainTotal = '—', ...otherTotals] = spend.map(({ totalMinor, currency }) =>
+    formatPrice(totalMinor, currency, locale),
+  );
+  const isStacked = spend.length > MAX_SIDE_BY_SIDE_CURRENCY_COUNT;
+  const detailLines = splitIntoBatches(otherTotals, isStacked ? spend.length : TOTALS_PER_LINE).map(
+    (totals) => totals.join('\u00a0· '),
+  );
+  if (spend.length === 0) detailLines.push(NO_SPEND_TEXT);
+  else if (unpricedCount > 0) detailLines.push(formatUnpricedCount(unpricedCount));
+
+  return (
+    <View style={styles.row}>
+      <Card accessible style={styles.card}>
+        <Text variant="overline" color="textSecondary">
+          Scarves
+        </Text>
+        <Text variant="display" style={styles.scarfCount}>
+          {formatNumber(scarfCount)}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {formatWantCount(wantCount)}
+        </Text>
+      </Card>
+      <Card accessible style={[styles.card, styles.spendCard, isStacked && styles.fullWidth]}>
+        <Text variant="overline" color="textSecondary">
+          Total spend
+        </Text>
+        <Text variant={mainTotal.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{mainTotal}</Text>
+        {detailLines.map((line) => (
+          <Text key={line} variant="small" color="textSecondary">
+            {line}
+          </Text>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  spendCard: { flexGrow: 3 },
+  fullWidth: { width: '100%' },
+  scarfCount: { fontSize: 44, lineHeight: 52 },
+});

@@ -1,0 +1,50 @@
+import { openTab, pressButton } from '../../e2e/phone/preview';
+import { captureScene, definePhoneScene } from '../phoneScene';
+import { EXTREME_SPEND_SCARVES } from '../statisticsScarves';
+
+function openStatistics(page) {
+  return openTab(page, 'Statistics');
+}
+
+function scrollToCard(page, name) {
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.parentElement.scrollIntoView());
+}
+
+definePhoneScene('statistics-teaser', { sampleCount: 3 }, openStatistics);
+
+definePhoneScene('statistics-empty', { isPremium: true }, openStatistics);
+
+definePhoneScene(
+  'statistics-one-scarf',
+  { isPremium: true, scarves: [{ designName: 'Rose' }] },
+  openStatistics,
+);
+
+definePhoneScene(
+  'statistics-extreme-spend',
+  { isPremium: true, scarves: EXTREME_SPEND_SCARVES },
+  openStatistics,
+);
+
+definePhoneScene('statistics-breakdowns', { isPremium: true, sampleCount: 16 }, async (page) => {
+  await openStatistics(page);
+  await captureScene(page, 'statistics');
+  await scrollToCard(page, 'Decades');
+});
+
+definePhoneScene(
+  'statistics-all-designers',
+  { isPremium: true, generatedCount: 2000 },
+  async (page) => {
+    await openStatistics(page);
+    await captureScene(page, 'statistics-large');
+    await pressButton(page, 'See each year');
+    await captureScene(page, 'statistics-all-years');
+    await pressButton(page, 'Done');
+    await scrollToCard(page, 'Designers');
+    await captureScene(page, 'statistics-large-breakdowns');
+    await pressButton(page, /other designers/);
+  },
+);
