@@ -42,17 +42,23 @@ async function changeOwner(
 async function clearDeviceCopy(context: AccountContext): Promise<void> {
   const { storage, photoFiles, backend, repository, accountStorage } = context;
   const { signOutReason } = accountStorage.store.getState();
-  await backend?.auth.signOut();
-  await storage.runExclusive(async () => {
-    // Another tab may have finished the operation and signed in again.
-    if ((await accountStorage.readAccount()).pendingOperation !== 'clear') return;
+
+  /** Skips `step` when another tab has finished the operation, and may have signed in again. */
+  function runClearStep(step: () => Promise<void>): Promise<void> {
+    return storage.runExclusive(async () => {
+      if ((await accountStorage.readAccount()).pendingOperation === 'clear') await step();
+    });
+  }
+
+  await runClearStep(async () => {
     const keys = (await storage.getItemsByPrefix('')).map((item) => item.key);
     await storage.removeItems(keys.filter((key) => key !== ACCOUNT_KEY));
     const fileNames = await photoFiles.listFileNames();
     await Promise.all(fileNames.map((fileName) => photoFiles.deleteFile(fileName)));
-    await storage.removeItems([ACCOUNT_KEY]);
   });
   const { entries, unreadableIds } = repository.store.getState();
   await repository.reloadEntries([...entries.keys(), ...unreadableIds]);
+  await backend?.auth.signOut();
+  await runClearStep(() => storage.removeItems([ACCOUNT_KEY]));
   await accountStorage.updateAccount(() => signOutReason && { signOutReason });
 }

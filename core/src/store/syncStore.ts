@@ -16,8 +16,6 @@ export interface SyncState extends SyncActivity, Backlog {
   syncNow: () => Promise<void>;
   /** Syncs, and resolves when the photo transfers have ended too. */
   retryPhotos: () => Promise<void>;
-  /** Like retryPhotos, and returns the number of photos that are still not on the device. */
-  finishDownloads: () => Promise<number>;
   /** Starts a sync that pulls every document, as a backup restore requires. Rejects when storage fails. */
   resetCursor: () => Promise<void>;
   abortSync: () => void;
@@ -61,16 +59,12 @@ export function createSyncStore(
     await runner?.waitForPhotos();
   }
 
-  const store: StoreApi<SyncState> = createStore<SyncState>((_setState, getState) => ({
+  const store = createStore<SyncState>(() => ({
     ...IDLE_ACTIVITY,
     ...EMPTY_BACKLOG,
     lastSyncAt: null,
     syncNow,
     retryPhotos,
-    async finishDownloads() {
-      await retryPhotos();
-      return getState().missingPhotoCount;
-    },
     async resetCursor() {
       // Without a session there is nothing to store, because each sign-in resets the cursor.
       await accountStorage.updateAccount(

@@ -26,7 +26,7 @@ describe('getSyncStatus', () => {
     ['Synced yesterday', 'synced', { lastSyncAt: new Date(2026, 0, 4, 23).getTime() }],
     ['Synced 3 Jan', 'synced', { lastSyncAt: new Date(2026, 0, 3, 23).getTime() }],
     ['Waiting to sync', 'syncing', { unsyncedScarfCount: 1 }],
-    ['Syncing…', 'syncing', { isSyncingRecords: true, failure: 'offline' }],
+    ['Syncing…', 'syncing', { isSyncingRecords: true }],
     [
       'Photos 12 of 28',
       'syncing',
@@ -42,7 +42,11 @@ describe('getSyncStatus', () => {
       'syncing',
       { progress: { step: 'pull', completedCount: 600, totalCount: null } },
     ],
-    ['Offline — changes saved on this device', 'offline', { failure: 'offline' }],
+    [
+      'Offline — changes saved on this device',
+      'offline',
+      { failure: 'offline', isSyncingRecords: true },
+    ],
     ['Offline — changes saved on this device', 'offline', { failure: 'refused' }],
     ['Update to sync', 'attention', { failure: 'update-required' }],
   ])('returns "%s" with tone %s for %j', (text, tone, sync) => {

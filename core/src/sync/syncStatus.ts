@@ -47,10 +47,11 @@ export function getSyncStatus(
   if (signOutReason === 'account-deleted') return { text: 'Account deleted', tone: 'attention' };
   if (session === null) return LOCAL_STATUS;
   if (sync.progress !== null) return { text: formatProgress(sync.progress), tone: 'syncing' };
+  // A failure stays shown during a retry, so that the pill does not change with each attempt.
+  if (sync.failure !== null) return FAILURE_STATUSES[sync.failure];
   if (sync.isSyncingRecords || sync.isTransferringPhotos) {
     return { text: 'Syncing…', tone: 'syncing' };
   }
-  if (sync.failure !== null) return FAILURE_STATUSES[sync.failure];
   if (sync.lastSyncAt === null || sync.unsyncedScarfCount > 0) return WAITING_STATUS;
   return { text: `Synced ${formatShortSyncTime(sync.lastSyncAt, timeContext)}`, tone: 'synced' };
 }

@@ -104,7 +104,7 @@ describe('an expired session', () => {
 });
 
 describe('account deletion', () => {
-  test('finishes the downloads first, and counts the photos that are still missing', async () => {
+  test('can count the photos that a last sync leaves missing', async () => {
     const { deviceA, deviceB, scarfId } = await createSyncedDevices();
     await deviceA.addPhoto(scarfId);
     await deviceA.sync();
@@ -112,7 +112,9 @@ describe('account deletion', () => {
     deviceA.backend.failNextRequest('createSignedUrls', 'unreachable');
     await deviceA.sync();
 
-    expect(await deviceB.syncState.finishDownloads()).toBe(1);
+    await deviceB.sync();
+
+    expect(deviceB.syncState.missingPhotoCount).toBe(1);
     expect(deviceB.getPhotoContents(scarfId)).toEqual([expect.any(String), null]);
   });
 

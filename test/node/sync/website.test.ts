@@ -1,3 +1,5 @@
+import { BackendError } from '@silkfold/core/backend/BackendError';
+
 import {
   createGuestDevice,
   createSignedInDevice,
@@ -32,6 +34,15 @@ describe('sign-out', () => {
 
     expect([...storedValues.keys(), ...tab.fileNames, ...tab.entries]).toEqual([]);
     expect(await tab.backend.auth.getCurrentUser()).toBeNull();
+  });
+
+  test('clears the collection even when the backend fails to sign out', async () => {
+    const { tab, storedValues } = await createSignedInWebsite();
+    jest.spyOn(tab.backend.auth, 'signOut').mockRejectedValue(new BackendError('unreachable'));
+
+    await expect(tab.accountState.signOut()).rejects.toThrow('unreachable');
+
+    expect([...storedValues.keys(), ...tab.entries]).toEqual(['account']);
   });
 
   test('is completed at the next load when the tab closes first', async () => {

@@ -1,5 +1,7 @@
 import { getMediaKey } from '@silkfold/core/backend/mediaKeys';
+import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import { deriveRecoveryId } from '@silkfold/core/scarf/recoveryId';
+import { isDeepStrictEqual } from 'node:util';
 
 import { isNewerVersion } from './createHistory';
 
@@ -74,15 +76,20 @@ export function expectLaterWorkRecovered({ server, history }) {
 /** Each live photo has the same two files on the server and on every device. */
 export function expectPhotoBytes({ server, devices }) {
   for (const device of devices) {
-    const { files } = device.services.photoFiles;
-    for (const { id: scarfId, scarf } of device.entries) {
-      for (const { id: photoId, fileName, thumbnailFileName } of device.getPhotos(scarfId)) {
-        const identity = { ownerId: scarf.ownerId, scarfId, photoId };
-        expect([files.get(fileName), files.get(thumbnailFileName)]).toMatchObject([
-          { bytes: server.media.get(getMediaKey(identity, 'full')) },
-          { bytes: server.media.get(getMediaKey(identity, 'thumbnail')) },
-        ]);
-      }
-    }
+    const mismatchedFiles = device.entries.flatMap(listMediaFiles).filter(({ key, fileName }) => {
+      const file = device.services.photoFiles.files.get(fileName);
+      return !file || !isDeepStrictEqual(file.bytes, server.media.get(key));
+    });
+    expect(mismatchedFiles).toEqual([]);
   }
+}
+
+function listMediaFiles(entry) {
+  return getLivePhotos(entry).flatMap((photo) => {
+    const identity = { ownerId: entry.scarf.ownerId, scarfId: entry.id, photoId: photo.id };
+    return [
+      { key: getMediaKey(identity, 'full'), fileName: photo.fileName },
+      { key: getMediaKey(identity, 'thumbnail'), fileName: photo.thumbnailFileName },
+    ];
+  });
 }
