@@ -1,3 +1,4 @@
+import { applyPermissionSwitches } from './applyPermissionSwitches';
 import { devSwitches, type DevSwitchName } from './devSwitches';
 import type { AppServices } from '../../src/services/services';
 
@@ -12,6 +13,7 @@ export function applyDevSwitches(services: AppServices): AppServices {
       getItemsByPrefix: failWhen('isStorageUnavailable', storage.getItemsByPrefix),
     },
     photoFiles: { ...photoFiles, writeFile: failWhen('isDiskFull', photoFiles.writeFile) },
+    photoPermissions: applyPermissionSwitches(services.photoPermissions),
     appEvents: {
       subscribeToResume(listener) {
         const unsubscribeFromDevice = appEvents.subscribeToResume(listener);

@@ -3,6 +3,7 @@ import { v4 as uuidv4 } from 'uuid';
 
 import { createPreviewStorage } from './createPreviewStorage';
 import { createEmulatorBackend } from '../firebase/createEmulatorBackend';
+import { createPreviewEditorServices } from './editor/createPreviewEditorServices';
 import { createPreviewExportServices } from './export/createPreviewExportServices';
 import { createPreviewImportServices } from './import/createPreviewImportServices';
 import { openPreviewPhotoFileStore } from './openPreviewPhotoFileStore';
@@ -20,6 +21,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
   const host = window.location.hostname;
   const ports = getBackendPorts(parameters.get('backend') ?? undefined);
   return {
+    ...createPreviewEditorServices(),
     ...createPreviewExportServices({ photoFiles }),
     ...createPreviewImportServices(),
     clientKind: 'phone',

@@ -9,6 +9,7 @@ import { ToastHost } from '../components/ToastHost';
 import { useTheme } from '../context/ThemeContext';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
+import { useEditorRecovery } from '../screens/editor/useEditorRecovery';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { FONT_FAMILIES } from '../theme/typography';
@@ -26,6 +27,7 @@ const TAB_ICONS = {
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useEditorRecovery();
   return (
     <Tab.Navigator
       screenLayout={renderTabLayout}

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EditorSession } from '@silkfold/core/editor/editorSession';
 
 export type TabParams = {
   Collection: undefined;
@@ -12,7 +13,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `completedAction` lets the locked state confirm what has just happened to the scarf. */
   ScarfDetail: { scarfId: string; completedAction?: 'saved' | 'restored' };
-  ScarfEditor: { scarfId: string } | undefined;
+  ScarfEditor: { scarfId?: string; restoredSession?: EditorSession } | undefined;
   PhotoViewer: { scarfId: string; photoIndex: number };
   Lookbook: { scarfId: string } | undefined;
   CodeEntry: undefined;

@@ -6,6 +6,7 @@ import { createDeviceBackend } from './backend/createDeviceBackend';
 import { createDeviceAppEvents } from './createDeviceAppEvents';
 import { createDevicePhotoFileStore } from './createDevicePhotoFileStore';
 import { createDeviceStorage } from './createDeviceStorage';
+import { createEditorServices } from './editor/createEditorServices';
 import { createExportServices } from './export/createExportServices';
 import { getDeviceRegion } from './getDeviceRegion';
 import { createImportServices } from './import/createImportServices';
@@ -17,6 +18,7 @@ import appConfig from '../../app.json';
 export function createDeviceServices(): AppServices {
   const photoFiles = createDevicePhotoFileStore();
   return {
+    ...createEditorServices(),
     ...createExportServices({ photoFiles }),
     ...createImportServices(),
     clientKind: 'phone',

@@ -4,6 +4,7 @@ import type { Settings } from '@silkfold/core/store/settingsStore';
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import type { EditorServices } from './editor/editorServices';
 import type { ExportServices } from './export/exportServices';
 import type { ImportServices } from './import/importServices';
 
@@ -15,7 +16,7 @@ export interface DevicePhotoFileStore extends PhotoFileStore {
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
 /** Everything outside the process that the phone app needs. An entry point passes it to App. */
-export interface AppServices extends CoreServices, ExportServices, ImportServices {
+export interface AppServices extends CoreServices, EditorServices, ExportServices, ImportServices {
   photoFiles: DevicePhotoFileStore;
   RefreshControl: ComponentType<RefreshControlProps>;
   playHaptic: (effect: HapticEffect) => void;

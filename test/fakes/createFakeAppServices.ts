@@ -1,6 +1,7 @@
 import { RefreshControl } from 'react-native';
 
 import { createFakeCoreServices } from './createFakeCoreServices';
+import { createFakeEditorServices } from './createFakeEditorServices';
 import { createFakeExportServices } from './createFakeExportServices';
 import { createFakeImportServices } from './createFakeImportServices';
 
@@ -9,6 +10,7 @@ export function createFakeAppServices(overrides = {}) {
   const coreServices = createFakeCoreServices(overrides);
   return {
     ...coreServices,
+    ...createFakeEditorServices(),
     ...createFakeExportServices(),
     ...createFakeImportServices(),
     RefreshControl,
