@@ -63,7 +63,7 @@ export function Pager({ pageIndex, pageCount, onSelectPage, renderPage }: PagerP
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View collapsable={false} style={styles.pager}>
+      <View testID="lookbook-pager" collapsable={false} style={styles.pager}>
         {[...new Set([minIndex, pageIndex, maxIndex])].map((index) => (
           <PageFrame key={index} index={index} isCurrent={index === pageIndex} position={position}>
             {renderPage(index)}

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createDeviceStorage } from './createDeviceStorage';
+import { createFakeStorage } from '../../test/fakes/createFakeStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const readPairs = AsyncStorage.multiGet.getMockImplementation();
+
+beforeEach(async () => {
+  AsyncStorage.multiGet.mockImplementation(readPairs);
+  await AsyncStorage.clear();
+});
+
+function parseItems(items) {
+  return items.map(({ key, value }) => [key, JSON.parse(value)]);
+}
+
+describe.each([
+  ['the device storage', createDeviceStorage],
+  ['the fake storage', createFakeStorage],
+])('%s', (_, createStorage) => {
+  async function createFilledStorage() {
+    const storage = createStorage();
+    await storage.setItems([
+      { key: 'scarf:1', value: '"Été"' },
+      { key: 'settings', value: '2' },
+    ]);
+    return storage;
+  }
+
+  it('returns an item only for a key that exists', async () => {
+    const storage = await createFilledStorage();
+
+    expect(parseItems(await storage.getItems(['missing', 'settings']))).toEqual([['settings', 2]]);
+  });
+
+  it('returns the items under a prefix', async () => {
+    const storage = await createFilledStorage();
+
+    expect(parseItems(await storage.getItemsByPrefix('scarf:'))).toEqual([['scarf:1', 'Été']]);
+  });
+
+  it('removes only the given keys', async () => {
+    const storage = await createFilledStorage();
+
+    await storage.removeItems(['scarf:1']);
+
+    expect(parseItems(await storage.getItemsByPrefix(''))).toEqual([['settings', 2]]);
+  });
+});
+
+it('pads a short value to 1,025 characters, so that iOS writes it to its own file', async () => {
+  await createDeviceStorage().setItems([{ key: 'settings', value: '{}' }]);
+
+  expect(await AsyncStorage.getItem('settings')).toHaveLength(1025);
+});
+
+it('reports only the failing row among 1,200 as unreadable', async () => {
+  const storage = createDeviceStorage();
+  await storage.setItems(
+    Array.from({ length: 1200 }, (_, index) => ({ key: `scarf:${index}`, value: '1' })),
+  );
+  AsyncStorage.multiGet.mockImplementation((keys) =>
+    keys.includes('scarf:700') ? Promise.reject(new Error('Row too big')) : readPairs(keys),
+  );
+
+  const items = await storage.getItemsByPrefix('scarf:');
+
+  expect(items).toHaveLength(1200);
+  expect(items.filter((item) => item.value === null)).toEqual([{ key: 'scarf:700', value: null }]);
+});
+
+it('reports a listed key without a value as unreadable', async () => {
+  AsyncStorage.getAllKeys.mockResolvedValueOnce(['scarf:1']);
+
+  expect(await createDeviceStorage().getItemsByPrefix('scarf:')).toEqual([
+    { key: 'scarf:1', value: null },
+  ]);
+});
