@@ -38,6 +38,8 @@ export function createRouter({ query }: Stores): ReturnType<typeof createBrowser
     createSiteRoute([
       { index: true, loader: applyUrlQuery, Component: CollectionPage },
       createLazyRoute('scarves/:scarfId', 'detail', applyUrlQuery),
+      createLazyRoute('scarves/new', 'editor', applyUrlQuery),
+      createLazyRoute('scarves/:scarfId/edit', 'editor', applyUrlQuery),
       createLazyRoute('deleted', 'deleted'),
       createLazyRoute('premium', 'premium'),
       createLazyRoute('settings', 'settings'),

@@ -1,6 +1,7 @@
 /** The pages that stay usable offline, because preloadPages fetches them in advance. */
 const PRELOADED_PAGE_LOADERS = {
   detail: async () => (await import('../pages/detail/DetailPage')).DetailPage,
+  editor: async () => (await import('../pages/editor/EditorPage')).EditorPage,
   lookbook: async () => (await import('../pages/lookbook/LookbookPage')).LookbookPage,
   deleted: async () => (await import('../pages/deleted/RecentlyDeletedPage')).RecentlyDeletedPage,
   premium: async () => (await import('../pages/premium/PremiumPage')).PremiumPage,

@@ -10,6 +10,10 @@
   user-select: none;
 }
 
+.name > * {
+  z-index: 1;
+}
+
 .name::after {
   content: '';
   position: absolute;

@@ -17,7 +17,11 @@ interface EntryNameProps {
 export function EntryName({ scarf, index, selection }: EntryNameProps): ReactElement {
   const appendQuery = useQueryPath();
   const locationState = useLocation().state as { closedScarfId?: string } | null;
-  const name = <span className="truncate">{scarf.designName}</span>;
+  const name = (
+    <span title={scarf.designName} className="truncate">
+      {scarf.designName}
+    </span>
+  );
 
   if (selection.isActive) {
     return (

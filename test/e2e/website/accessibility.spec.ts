@@ -1,0 +1,26 @@
+import { expect, test } from './fixtures';
+import { expectNoAxeViolations } from './utils/accessibility';
+import { createPageInspector, PAGE_SCENARIOS } from './utils/pageScenarios';
+
+const MIN_VIEWPORT = { width: 360, height: 740 };
+
+async function expectNoHorizontalOverflow(page) {
+  const viewport = page.viewportSize();
+  await page.setViewportSize(MIN_VIEWPORT);
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', MIN_VIEWPORT.width);
+  await page.setViewportSize(viewport);
+}
+
+for (const [title, runScenario] of Object.entries(PAGE_SCENARIOS)) {
+  test(`passes axe in both themes and fits 360 px: ${title}`, async ({ page, signIn }) => {
+    test.slow();
+    const inspectPage = createPageInspector(page, (name) =>
+      test.step(name, async () => {
+        await expectNoAxeViolations(page);
+        await expectNoHorizontalOverflow(page);
+      }),
+    );
+
+    await runScenario({ page, signIn, inspectPage });
+  });
+}

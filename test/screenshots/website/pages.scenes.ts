@@ -1,0 +1,9 @@
+import { createPageInspector, PAGE_SCENARIOS } from '../../e2e/website/utils/pageScenarios';
+import { captureWebsiteScene, test } from '../websiteScene';
+
+for (const [title, runScenario] of Object.entries(PAGE_SCENARIOS)) {
+  test(title, ({ page, signIn }) => {
+    const inspectPage = createPageInspector(page, (name) => captureWebsiteScene(page, name));
+    return runScenario({ page, signIn, inspectPage });
+  });
+}
