@@ -3,9 +3,12 @@ import { buffer, text } from 'node:stream/consumers';
 
 import type { ObjectFiles } from './objectFiles';
 import { verifySignature } from './verifySignature';
-import { readElementTexts, type BucketConfig } from '../../../functions/src/media/bucket';
+import {
+  readElementTexts,
+  S3_MAX_KEY_COUNT,
+  type BucketConfig,
+} from '../../../functions/src/media/bucket';
 
-const MAX_LISTED_KEY_COUNT = 1000;
 const CORS_HEADERS = {
   'Access-Control-Allow-Origin': '*',
   'Access-Control-Allow-Methods': 'GET, PUT',
@@ -48,7 +51,7 @@ async function handleRequest(
   const key = url.pathname.slice(`${new URL(config.url).pathname}/`.length);
   if (method === 'GET' && key) return getObject(files, key);
   if (method === 'PUT' && key) return putObject(files, key, await buffer(request));
-  if (method === 'GET') return listObjects(files, url.searchParams.get('prefix') ?? '');
+  if (method === 'GET') return listObjects(files, url.searchParams);
   if (method === 'POST' && url.searchParams.has('delete')) {
     return deleteObjects(files, await text(request));
   }
@@ -67,10 +70,14 @@ async function putObject(files: ObjectFiles, key: string, bytes: Buffer): Promis
   return { status: 200 };
 }
 
-async function listObjects(files: ObjectFiles, keyPrefix: string): Promise<BucketResponse> {
-  const keys = (await files.listKeys(keyPrefix)).slice(0, MAX_LISTED_KEY_COUNT);
+async function listObjects(files: ObjectFiles, query: URLSearchParams): Promise<BucketResponse> {
+  const previousKey = query.get('continuation-token') ?? '';
+  const keys = (await files.listKeys(query.get('prefix') ?? ''))
+    .filter((key) => key > previousKey)
+    .slice(0, S3_MAX_KEY_COUNT);
+  const token = `<NextContinuationToken>${keys[S3_MAX_KEY_COUNT - 1] ?? ''}</NextContinuationToken>`;
   const contents = keys.map((key) => `<Contents><Key>${key}</Key></Contents>`).join('');
-  return { status: 200, body: `<ListBucketResult>${contents}</ListBucketResult>` };
+  return { status: 200, body: `<ListBucketResult>${contents}${token}</ListBucketResult>` };
 }
 
 async function deleteObjects(files: ObjectFiles, requestXml: string): Promise<BucketResponse> {

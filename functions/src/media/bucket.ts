@@ -1,10 +1,13 @@
 import type { SigningRequest } from '@silkfold/core/backend/callables';
+import { splitIntoBatches } from '@silkfold/core/utils/batches';
 import { AwsV4Signer } from 'aws4fetch';
 import { createHash } from 'node:crypto';
 
 import { MINUTE_MS } from '../durations';
 
 export const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
+/** The most keys that S3 lists or deletes in one request. */
+export const S3_MAX_KEY_COUNT = 1000;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface BucketConfig {
@@ -18,7 +21,7 @@ export interface BucketConfig {
 /** Keys are media keys, which contain no character that a URL or XML would escape. */
 export interface Bucket {
   createSignedUrl(request: SigningRequest): Promise<string>;
-  /** Deletes at most 1,000 keys. A missing key is not an error. */
+  /** A missing key is not an error. */
   deleteKeys(keys: readonly string[]): Promise<void>;
   deletePrefix(keyPrefix: string): Promise<void>;
 }
@@ -64,13 +67,23 @@ export function createS3Bucket({ url, ...credentials }: BucketConfig): Bucket {
     return xml;
   }
 
-  async function listFirstKeys(keyPrefix: string): Promise<string[]> {
-    const relativeUrl = `?list-type=2&max-keys=1000&prefix=${keyPrefix}`;
-    return readElementTexts(await sendRequest({ method: 'GET', relativeUrl }), 'Key');
+  async function listKeys(keyPrefix: string): Promise<string[]> {
+    const query = new URLSearchParams({ 'list-type': '2', prefix: keyPrefix });
+    const keys: string[] = [];
+    while (true) {
+      const xml = await sendRequest({ method: 'GET', relativeUrl: `?${query}` });
+      keys.push(...readElementTexts(xml, 'Key'));
+      const [continuationToken] = readElementTexts(xml, 'NextContinuationToken');
+      if (!continuationToken) return keys;
+      query.set('continuation-token', continuationToken);
+    }
   }
 
   async function deleteKeys(keys: readonly string[]): Promise<void> {
-    if (keys.length === 0) return;
+    for (const batch of splitIntoBatches(keys, S3_MAX_KEY_COUNT)) await deleteBatch(batch);
+  }
+
+  async function deleteBatch(keys: readonly string[]): Promise<void> {
     const objects = keys.map((key) => `<Object><Key>${key}</Key></Object>`).join('');
     const body = `<Delete><Quiet>true</Quiet>${objects}</Delete>`;
     const headers = {
@@ -92,11 +105,7 @@ export function createS3Bucket({ url, ...credentials }: BucketConfig): Bucket {
     async deletePrefix(keyPrefix) {
       // Without the separator, a prefix would also match other owners' keys.
       if (!keyPrefix.endsWith('/')) throw new Error(`keyPrefix "${keyPrefix}" must end with "/"`);
-      let keys: string[];
-      do {
-        keys = await listFirstKeys(keyPrefix);
-        await deleteKeys(keys);
-      } while (keys.length > 0);
+      await deleteKeys(await listKeys(keyPrefix));
     },
   };
 }
