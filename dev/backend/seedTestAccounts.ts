@@ -21,7 +21,7 @@ import { PROJECT_DIRECTORY, type BackendAddress } from './config';
 import { findOrCreateAccount } from '../../functions/src/account/accounts';
 import { COLLECTIONS } from '../../functions/src/collections';
 import { setPremium } from '../../functions/src/operator/setPremium';
-import sampleScarves from '../sample-collection/scarves.json';
+import { SAMPLE_SCARVES, type SeedScarf } from '../data/sampleScarves';
 
 export const TEST_ACCOUNTS = [
   { email: 'free@example.com', scarfCount: 12, isPremium: false },
@@ -42,40 +42,45 @@ export async function seedTestAccounts(address: BackendAddress, files: ObjectFil
     if (!(await ownedScarves.limit(1).get()).empty) continue;
 
     if (isPremium) await setPremium(context, { email, isPremium, validUntil: null });
-    await seedCollection(firestore, files, ownerId, scarfCount);
+    await seedCollection(firestore, files, ownerId, SAMPLE_SCARVES.slice(0, scarfCount));
   }
   await deleteApp(app);
 }
 
-async function seedCollection(
+/** Returns the ids of `scarves`. createdAt decreases along them, so sort ties keep their order. */
+export async function seedCollection(
   firestore: Firestore,
-  files: ObjectFiles,
+  files: Pick<ObjectFiles, 'writeObject'>,
   ownerId: string,
-  scarfCount: number,
-): Promise<void> {
+  scarves: readonly SeedScarf[],
+): Promise<string[]> {
+  const time = Date.now();
+  const scarfIds: string[] = [];
   const batch = firestore.batch();
   function addToBatch(collectionName: string, record: ScarfDocument | PhotoDocument): void {
     const reference = firestore.collection(collectionName).doc(getDocumentId(ownerId, record.id));
     batch.set(reference, { ...record, serverUpdatedAt: FieldValue.serverTimestamp() });
   }
 
-  for (const { photoFileNames, ...fields } of sampleScarves.slice(0, scarfCount)) {
+  for (const [index, { photoFileNames = [], ...fields }] of scarves.entries()) {
     const scarf: ScarfDocument = {
       ...createRecordFields(ownerId),
       ...v.parse(scarfFieldsSchema, { ...DEFAULT_SCARF_FIELDS, ...fields }),
-      createdAt: Date.now(),
+      createdAt: time - index,
     };
+    scarfIds.push(scarf.id);
     addToBatch(COLLECTIONS.scarves, scarf);
     for (const [order, fileName] of photoFileNames.entries()) {
       addToBatch(COLLECTIONS.photos, { ...(await storePhoto(files, scarf, fileName)), order });
     }
   }
   await batch.commit();
+  return scarfIds;
 }
 
 /** Copies a sample photo and its thumbnail into the bucket. */
 async function storePhoto(
-  files: ObjectFiles,
+  files: Pick<ObjectFiles, 'writeObject'>,
   { ownerId, id: scarfId }: ScarfDocument,
   fileName: string,
 ): Promise<Omit<PhotoDocument, 'order'>> {

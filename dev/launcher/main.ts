@@ -25,10 +25,15 @@ async function main(): Promise<number> {
   if (options.includesClients) {
     await assertPortsFree(options.bindHost, { Metro: METRO_PORT, website: WEBSITE_PORT });
   }
-  const backend = await startDevBackend(options);
   const shutdownSignal = createShutdownSignal();
-  const clients = options.includesClients ? startClients(options) : [];
+  shutdownSignal.addEventListener('abort', () => console.log('\nStopping…'));
+  const backend = await startDevBackend(options);
+  if (shutdownSignal.aborted) {
+    await backend?.stop();
+    return 0;
+  }
 
+  const clients = options.includesClients ? startClients(options) : [];
   if (options.includesClients) printClientSummary(options.host);
   if (backend) printBackendSummary(options.host, backend);
   console.log(
@@ -43,7 +48,7 @@ async function main(): Promise<number> {
     once(shutdownSignal, 'abort').then(() => 0),
     ...parts.map((part) => part.exited),
   ]);
-  console.log('\nStopping…');
+  if (backend) console.log('Saving the dev data…');
   await Promise.all(parts.map((part) => part.stop()));
   return shutdownSignal.aborted ? 0 : exitCode;
 }
@@ -97,13 +102,20 @@ function startClients({ isLan, host, bindHost }: LaunchOptions): RunningProcess[
   return [
     startProcess('expo', expoArgs, {
       cwd: PROJECT_DIRECTORY,
-      // The app looks for the backend on the host that Metro advertises.
-      env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
+      env: {
+        // The app looks for the backend on the host that Metro advertises.
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Otherwise Expo writes a tsconfig.json into dev/, which the root one already covers.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        BROWSER: 'none',
+      },
     }),
     // Only Expo reads the keyboard.
     startProcess('vite', viteArgs, {
       cwd: PROJECT_DIRECTORY,
       stdio: ['pipe', 'inherit', 'inherit'],
+      // Vite otherwise warns that its next major version will load TypeScript configs differently.
+      env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     }),
   ];
 }

@@ -54,9 +54,10 @@ function spawnFirebaseCli(config: BackendConfig, cwd: string, logFilePath: strin
     KEEP_ALIVE_COMMAND,
     '--only=auth,firestore,functions',
     `--project=${DEV_PROJECT_ID}`,
-    `--import=${path.join(config.dataDirectory, 'emulators')}`,
-    '--export-on-exit',
   ];
+  if (config.name === 'dev') {
+    args.push(`--import=${path.join(config.dataDirectory, 'emulators')}`, '--export-on-exit');
+  }
   return spawn('firebase', args, {
     cwd,
     stdio: ['pipe', logDescriptor, logDescriptor],

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import { COLLECTIONS } from '../collections';
 import type { MediaContext } from '../context';

@@ -1,5 +1,5 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import { createExpiredScarvesQuery, purgeScarf } from './expiredScarves';
 import { finishAccountDeletion } from '../account/deleteAccount';

@@ -1,6 +1,6 @@
 import { RESEND_INTERVAL_MS, SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { randomInt } from 'node:crypto';
 
 import { createCodeEmail } from './codeEmail';
