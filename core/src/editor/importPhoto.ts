@@ -1,0 +1,47 @@
+import type { PendingPhoto } from './editorSession';
+import type { PhotoFileStore } from '../db/storage';
+import { createPhotoFileNames, type ImageSize } from '../scarf/photos';
+import type { PhotoImage } from '../scarf/schema';
+
+/** A temporary copy of an image that the user picked or took. */
+export interface SourceImage {
+  uri: string;
+  /** The file's name, where the user would recognise it. */
+  name?: string;
+}
+
+/** Upright JPEGs without metadata. The size is that of `bytes`. */
+export interface EncodedPhoto extends ImageSize {
+  bytes: Uint8Array;
+  thumbnailBytes: Uint8Array;
+}
+
+export interface PhotoEncoder {
+  /** Returns null when `uri` cannot be decoded as an image. */
+  encodePhoto(uri: string): Promise<EncodedPhoto | null>;
+  /** Deletes the temporary copy at `uri`. It never rejects. */
+  releaseSource(uri: string): Promise<void>;
+}
+
+export interface PhotoFailure {
+  reason: 'undecodable' | 'storage' | 'limit' | 'picker';
+  name?: string;
+}
+
+/** Writes the full image and the thumbnail of `pendingPhoto`. A failure leaves neither file. */
+export async function importPhoto(
+  { id, uri, name }: PendingPhoto,
+  { photoEncoder, photoFiles }: { photoEncoder: PhotoEncoder; photoFiles: PhotoFileStore },
+): Promise<PhotoImage | PhotoFailure> {
+  const fileNames = createPhotoFileNames(id);
+  try {
+    const encodedPhoto = await photoEncoder.encodePhoto(uri);
+    if (encodedPhoto === null) return { reason: 'undecodable', name };
+    await photoFiles.writeFile(fileNames.fileName, encodedPhoto.bytes);
+    await photoFiles.writeFile(fileNames.thumbnailFileName, encodedPhoto.thumbnailBytes);
+    return { id, width: encodedPhoto.width, height: encodedPhoto.height, ...fileNames };
+  } catch {
+    await Promise.allSettled([photoFiles.deleteFile(fileNames.fileName)]);
+    return { reason: 'storage', name };
+  }
+}

@@ -1,0 +1,99 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import {
+  editorSessionSchema,
+  getRemainingPhotoCount,
+  hasUnsavedChanges,
+  listSessionFileNames,
+  type EditorSession,
+} from './editorSession';
+import { selectIsDirty, type EditorState } from './editorStore';
+import type { SourceImage } from './importPhoto';
+import { deleteOrphanFiles } from '../db/photoFileCleanup';
+import type { ScarfRepository } from '../db/repository';
+import type { KeyValueStorage } from '../db/storage';
+import { createStoredValue, type StoredValue } from '../db/storedValue';
+import type { CoreServices } from '../services';
+
+const TYPING_WRITE_DELAY_MS = 400;
+
+function getStoredSession(storage: KeyValueStorage): StoredValue<EditorSession> {
+  return createStoredValue(storage, 'editorSession', editorSessionSchema);
+}
+
+/** Stores the editor's session, or removes it when there is nothing to restore. It never rejects. */
+export function persistSession(
+  editor: StoreApi<EditorState>,
+  storage: KeyValueStorage,
+): Promise<void> {
+  const storedSession = getStoredSession(storage);
+  return storage
+    .runExclusive(() => {
+      const state = editor.getState();
+      // Android may destroy the activity behind the picker, whose result then needs a form to return to.
+      const isAwaitingPicker = state.isPicking && state.status !== 'closed';
+      return selectIsDirty(state) || isAwaitingPicker
+        ? storedSession.write(state.session)
+        : storedSession.remove();
+    })
+    .catch(() => undefined); // On a full disk the form stays usable, and Save reports the failure.
+}
+
+/** Persists the session after each change. Returns the function that stops doing so. */
+export function startSessionAutosave(
+  editor: StoreApi<EditorState>,
+  storage: KeyValueStorage,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function flushSession(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    void persistSession(editor, storage);
+  }
+
+  const unsubscribe = editor.subscribe(({ session, status, isPicking }, previous) => {
+    if (session.values !== previous.session.values) {
+      timer ??= setTimeout(flushSession, TYPING_WRITE_DELAY_MS);
+    } else if (
+      session !== previous.session ||
+      isPicking !== previous.isPicking ||
+      status === 'closed'
+    ) {
+      flushSession();
+    }
+  });
+  return () => {
+    unsubscribe();
+    if (timer !== undefined) flushSession();
+  };
+}
+
+/** Returns the edit that a killed process left unsaved, with the images that its picker never delivered. */
+export async function restoreSession(
+  { storage, createId }: Pick<CoreServices, 'storage' | 'createId'>,
+  getUndeliveredImages: () => Promise<SourceImage[]>,
+): Promise<EditorSession | null> {
+  // An unreadable session must not keep the collection from opening.
+  const session = await getStoredSession(storage)
+    .read()
+    .catch(() => null);
+  if (session === null) return null;
+
+  const images = await getUndeliveredImages().catch(() => []);
+  const addedPhotos = images
+    .slice(0, getRemainingPhotoCount(session))
+    .map((image) => ({ ...image, id: createId() }));
+  const restoredSession = { ...session, pendingPhotos: [...session.pendingPhotos, ...addedPhotos] };
+  return hasUnsavedChanges(restoredSession) ? restoredSession : null;
+}
+
+/** Deletes the photo files that belong neither to a scarf nor to the stored session. */
+export async function deleteAbandonedFiles(
+  { storage, photoFiles, getTime }: Pick<CoreServices, 'storage' | 'photoFiles' | 'getTime'>,
+  repository: ScarfRepository,
+): Promise<void> {
+  const session = await getStoredSession(storage).read();
+  const retainedFileNames = session ? listSessionFileNames(session) : [];
+  await deleteOrphanFiles(repository, photoFiles, { retainedFileNames, time: getTime() });
+}

@@ -1,0 +1,31 @@
+import { getSaveNotice } from '@silkfold/core/editor/editorNotices';
+import { SAVE_FAILURE_TEXT } from '@silkfold/core/editor/editorText';
+import { SPACING } from '@silkfold/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useEditorStore } from './EditorContext';
+import { Notice } from '../../components/Notice';
+import { useServices } from '../../context/AppContext';
+import { useCollectionStore, useEntitlementStore, useQueryStore } from '../../hooks/useStores';
+import { layoutStyles } from '../../theme/layout';
+
+/** Stays below the header, so that it is in view wherever Save is pressed. */
+export function SaveNotice(): ReactNode {
+  const services = useServices();
+  const session = useEditorStore((state) => state.session);
+  const hasSaveFailed = useEditorStore((state) => state.hasSaveFailed);
+  const storedEntry = useCollectionStore((state) => state.entries.get(session.scarfId));
+  const query = useQueryStore((state) => state);
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+
+  const message = getSaveNotice(session, { ...query, storedEntry, isPremium }, services);
+  const notice = hasSaveFailed ? (
+    <Notice tone="error" {...SAVE_FAILURE_TEXT} />
+  ) : (
+    message !== null && <Notice message={message} />
+  );
+  return notice && <View style={[layoutStyles.column, styles.container]}>{notice}</View>;
+}
+
+const styles = StyleSheet.create({ container: { paddingBottom: SPACING.sm } });

@@ -1,0 +1,49 @@
+import type { PhotoEncoder } from '@silkfold/core/editor/importPhoto';
+import {
+  fitImageSize,
+  PHOTO_JPEG_QUALITY,
+  PHOTO_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+} from '@silkfold/core/scarf/photos';
+import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import { renderImage } from '../renderImage';
+
+/** The cache files that the picker, the camera and the manipulator create. */
+interface TemporaryFiles {
+  readFile(uri: string): Promise<Uint8Array>;
+  deleteFile(uri: string): Promise<void>;
+}
+
+/** The manipulator applies the EXIF orientation when it decodes, and writes no metadata. */
+export function createPhotoEncoder(temporaryFiles: TemporaryFiles): PhotoEncoder {
+  function deleteTemporaryFile(uri: string): Promise<void> {
+    // The system clears the cache itself, and may have done so already.
+    return temporaryFiles.deleteFile(uri).catch(() => undefined);
+  }
+
+  async function encodeJpeg(original: ImageRef, maxEdge: number): Promise<Uint8Array> {
+    const image = await renderImage(original, fitImageSize(original, maxEdge));
+    const { uri } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })
+      .finally(() => image.release());
+    return temporaryFiles.readFile(uri).finally(() => deleteTemporaryFile(uri));
+  }
+
+  return {
+    async encodePhoto(uri) {
+      const original = await renderImage(uri).catch(() => null);
+      if (original === null) return null;
+      try {
+        return {
+          ...fitImageSize(original, PHOTO_MAX_EDGE_PX),
+          bytes: await encodeJpeg(original, PHOTO_MAX_EDGE_PX),
+          thumbnailBytes: await encodeJpeg(original, THUMBNAIL_MAX_EDGE_PX),
+        };
+      } finally {
+        original.release();
+      }
+    },
+    releaseSource: deleteTemporaryFile,
+  };
+}
