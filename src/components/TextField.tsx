@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
@@ -8,6 +9,8 @@ import { INPUT_TEXT_STYLE, MAX_FONT_SCALE } from '../theme/typography';
 export interface TextFieldProps extends TextInputProps {
   label: string;
   isLabelHidden?: boolean;
+  /** A sheet avoids the keyboard only for its own kind of input. */
+  isInSheet?: boolean;
   error?: string | null;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -16,6 +19,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden,
+  isInSheet,
   error,
   containerStyle,
   style,
@@ -26,9 +30,10 @@ export function TextField({
   const styles = useInputStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   return (
     <Field label={isLabelHidden ? undefined : label} error={error} style={containerStyle}>
-      <TextInput
+      <Input
         aria-label={label}
         accessibilityHint={error ?? undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
