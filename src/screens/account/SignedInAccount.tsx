@@ -17,7 +17,7 @@ import { useEntitlementStore, useToastStore } from '../../hooks/useStores';
 
 const CLAIM_REFUSAL_TEXT: Record<ClaimRefusal, string> = {
   'invalid-purchase':
-    'We couldn’t confirm your purchase with the store. Open Premium and choose Restore purchase to try again.',
+    'We couldn’t confirm your purchase with the store. We will try again the next time Silkfold starts.',
   'purchase-already-claimed':
     'Your purchase belongs to another Silkfold account. Sign in to that one to use Premium everywhere.',
 };

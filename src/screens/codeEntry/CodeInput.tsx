@@ -20,9 +20,11 @@ export function CodeInput({ code, isInvalid, isDisabled, onChange }: CodeInputPr
   const [isFocused, setIsFocused] = useState(false);
 
   function changeText(text: string): void {
-    // What is typed or pasted after a complete code replaces it.
-    const isAppended = code.length === SIGN_IN_CODE_LENGTH && text.startsWith(code);
-    onChange(extractCodeDigits(isAppended ? text.slice(code.length) : text));
+    // Input that does not fit after the current digits replaces them: a paste, or typing after a wrong code.
+    const addedDigits = text.startsWith(code) ? extractCodeDigits(text.slice(code.length)) : '';
+    const isOverflowing = code.length + addedDigits.length > SIGN_IN_CODE_LENGTH;
+    const nextCode = isOverflowing ? addedDigits : extractCodeDigits(text);
+    if (nextCode !== code) onChange(nextCode);
   }
 
   return (
