@@ -41,7 +41,7 @@ export function ScreenContent({
   contentContainerStyle,
   ...scrollViewProps
 }: ScreenContentProps): ReactNode {
-  const bottomPadding = { paddingBottom: Math.max(useBottomInset() + SPACING.xs, SPACING.lg) };
+  const bottomPadding = useBottomPadding();
   return (
     <>
       <ScrollView
@@ -54,11 +54,17 @@ export function ScreenContent({
         ]}
         {...scrollViewProps}
       />
-      {footer ? (
-        <View style={[layoutStyles.column, styles.footer, bottomPadding]}>{footer}</View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </>
   );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[layoutStyles.column, styles.footer, useBottomPadding()]}>{children}</View>;
+}
+
+function useBottomPadding(): { paddingBottom: number } {
+  return { paddingBottom: Math.max(useBottomInset() + SPACING.xs, SPACING.lg) };
 }
 
 const styles = StyleSheet.create({
