@@ -12,7 +12,7 @@ export function LockedPage({ lockedCount }: { lockedCount: number }): ReactNode 
     <ScreenContent>
       <EmptyState
         icon="lock-closed-outline"
-        title={formatLockedCount(lockedCount)}
+        title={formatLockedCount(lockedCount).replace('— ', '—\n')}
         message="Everything is saved. The free version shows your first ten; Premium opens every page."
       >
         <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />

@@ -13,6 +13,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 
 const MAX_PHOTO_HEIGHT_RATIO = 0.55;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
   const navigation = useNavigation();
@@ -47,7 +48,11 @@ export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
               {byline}
             </Text>
           )}
-          <Text role="heading" variant="display" align="center">
+          <Text
+            role="heading"
+            variant={designName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+            align="center"
+          >
             {designName}
           </Text>
           {notes !== '' && (

@@ -54,9 +54,11 @@ export function PurchaseActions({ purchase }: { purchase: Purchase }): ReactNode
         disabled={pendingAction !== null}
         onPress={() => void runAction('restore')}
       />
-      <Text variant="small" color="textSecondary" align="center">
-        {PRIVACY_PROMISE}
-      </Text>
+      {!failure && !hasEnded && (
+        <Text variant="small" color="textSecondary" align="center">
+          {PRIVACY_PROMISE}
+        </Text>
+      )}
     </>
   );
 }
