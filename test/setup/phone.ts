@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // Reanimated enumerates the prototype of the react-native exports, which loads the missing DevMenu module.
@@ -23,3 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+const windowSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: windowSize, screen: windowSize });
