@@ -33,14 +33,13 @@ export const BREAKDOWN_TEXT = {
 
 export type BreakdownName = keyof typeof BREAKDOWN_TEXT;
 
-export const NO_SPEND_TEXT = 'No prices recorded yet';
-
 export function formatWantCount(wantCount: number): string {
   return `${wantCount === 0 ? 'None' : formatNumber(wantCount)} on the wish list`;
 }
 
-export function formatUnpricedCount(unpricedCount: number): string {
-  return `${formatNumber(unpricedCount)} without a price`;
+export function formatSpendFootnote({ spend, unpricedCount }: CollectionStatistics): string | null {
+  if (spend.length === 0) return 'No prices recorded yet';
+  return unpricedCount > 0 ? `${formatNumber(unpricedCount)} without a price` : null;
 }
 
 export function describeCount({ label, count }: { label: string | number; count: number }): string {

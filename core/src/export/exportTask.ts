@@ -18,7 +18,7 @@ export function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('Export stopped because signal.aborted is true');
 }
 
-/** Runs one export at a time. An aborted task no longer affects the state. */
+/** Runs one export at a time. A task's signal aborts at the next reset or run, after which it cannot affect the state. */
 export function createExportTaskStore(): StoreApi<ExportTaskState> {
   let controller = new AbortController();
 
@@ -27,6 +27,7 @@ export function createExportTaskStore(): StoreApi<ExportTaskState> {
     ...NO_PROGRESS,
     async runTask(task) {
       if (getState().status === 'running') return;
+      controller.abort();
       controller = new AbortController();
       const { signal } = controller;
 

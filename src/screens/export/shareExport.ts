@@ -2,7 +2,7 @@ import { writeBackup } from '@silkfold/core/backup/writeBackup';
 import { createCsvFile } from '@silkfold/core/export/csv';
 import { createExportName, type ExportFormat } from '@silkfold/core/export/exportFormats';
 import { assertNotAborted, type ExportTaskContext } from '@silkfold/core/export/exportTask';
-import { getPaperSize } from '@silkfold/core/export/pdf/paperSize';
+import { getCatalogueOptions } from '@silkfold/core/export/pdf/markup';
 import { printVolume } from '@silkfold/core/export/pdf/printVolume';
 import { createVolumeName, type Volume } from '@silkfold/core/export/pdf/volumes';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
@@ -42,14 +42,13 @@ export async function shareExport(
 async function writeExport(
   { appendBytes }: ExportFile,
   { format, entries, volume }: ExportRequest,
-  { pdfPrinter, photoFiles, region, getTime }: AppServices,
+  services: AppServices,
   context: ExportTaskContext,
 ): Promise<number> {
-  const time = getTime();
+  const { pdfPrinter, photoFiles, getTime } = services;
   switch (format) {
     case 'pdf': {
-      const paperSize = getPaperSize(region.regionCode);
-      const options = { printer: pdfPrinter, paperSize, locale: region.locale, time };
+      const options = { ...getCatalogueOptions(services), printer: pdfPrinter };
       const { bytes, missingCoverCount } = await printVolume(volume, options, context);
       await appendBytes(bytes);
       return missingCoverCount;
@@ -58,7 +57,7 @@ async function writeExport(
       await appendBytes(await createCsvFile(entries, context));
       return 0;
     case 'backup': {
-      const options = { entries, photoFiles, time, writeChunk: appendBytes };
+      const options = { entries, photoFiles, time: getTime(), writeChunk: appendBytes };
       return (await writeBackup({ ...options, ...context })).missingPhotoCount;
     }
   }

@@ -18,17 +18,18 @@ interface StatusCardProps {
 
 export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
   function renderRow(row: StatusRow): ReactNode {
+    const Item = row.count > 0 ? Touchable : View;
     return (
-      <Touchable
+      <Item
         key={row.status}
         aria-label={describeCount(row)}
-        disabled={row.count === 0}
+        accessible
         style={styles.item}
         onPress={() => onSelect(row)}
       >
         <StatusBadge status={row.status} />
         <Text variant="bodyStrong">{formatNumber(row.count)}</Text>
-      </Touchable>
+      </Item>
     );
   }
 

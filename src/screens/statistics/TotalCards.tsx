@@ -1,9 +1,5 @@
 import type { CollectionStatistics } from '@silkfold/core/collection/statistics';
-import {
-  formatUnpricedCount,
-  formatWantCount,
-  NO_SPEND_TEXT,
-} from '@silkfold/core/collection/statisticsText';
+import { formatSpendFootnote, formatWantCount } from '@silkfold/core/collection/statisticsText';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { formatPrice } from '@silkfold/core/scarf/money';
 import { SPACING } from '@silkfold/core/theme/tokens';
@@ -17,21 +13,23 @@ import { useServices } from '../../context/AppContext';
 
 // A longer total does not fit on one line of a 320-point screen in the title size.
 const MAX_TITLE_LENGTH = 16;
-const TOTALS_PER_LINE = 2;
+const MAX_PAIRED_TOTAL_LENGTH = 10;
 const MAX_SIDE_BY_SIDE_CURRENCY_COUNT = 5;
 
 export function TotalCards({ statistics }: { statistics: CollectionStatistics }): ReactNode {
-  const { scarfCount, wantCount, spend, unpricedCount } = statistics;
+  const { scarfCount, wantCount, spend } = statistics;
+  const footnote = formatSpendFootnote(statistics);
   const { locale } = useServices().region;
   const [mainTotal = '—', ...otherTotals] = spend.map(({ totalMinor, currency }) =>
     formatPrice(totalMinor, currency, locale),
   );
   const isStacked = spend.length > MAX_SIDE_BY_SIDE_CURRENCY_COUNT;
-  const detailLines = splitIntoBatches(otherTotals, isStacked ? spend.length : TOTALS_PER_LINE).map(
-    (totals) => totals.join('\u00a0· '),
-  );
-  if (spend.length === 0) detailLines.push(NO_SPEND_TEXT);
-  else if (unpricedCount > 0) detailLines.push(formatUnpricedCount(unpricedCount));
+  const totalsPerLine = otherTotals.every((total) => total.length <= MAX_PAIRED_TOTAL_LENGTH)
+    ? 2
+    : 1;
+  const lines = isStacked
+    ? otherTotals
+    : splitIntoBatches(otherTotals, totalsPerLine).map((totals) => totals.join(' · '));
 
   return (
     <View style={styles.row}>
@@ -51,11 +49,18 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
           Total spend
         </Text>
         <Text variant={mainTotal.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{mainTotal}</Text>
-        {detailLines.map((line) => (
-          <Text key={line} variant="small" color="textSecondary">
-            {line}
+        <View style={isStacked && styles.grid}>
+          {lines.map((line) => (
+            <Text key={line} variant="label" style={isStacked && styles.gridCell}>
+              {line}
+            </Text>
+          ))}
+        </View>
+        {footnote && (
+          <Text variant="small" color="textSecondary">
+            {footnote}
           </Text>
-        ))}
+        )}
       </Card>
     </View>
   );
@@ -65,6 +70,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   spendCard: { flexGrow: 3 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginVertical: SPACING.xs },
+  gridCell: { minWidth: '50%', paddingRight: SPACING.sm },
   fullWidth: { width: '100%' },
   scarfCount: { fontSize: 44, lineHeight: 52 },
 });

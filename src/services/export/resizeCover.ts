@@ -1,16 +1,16 @@
 import { COVER_JPEG_QUALITY } from '@silkfold/core/export/pdf/covers';
 import type { ImageSize } from '@silkfold/core/scarf/photos';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
+
+import { renderImage } from '../renderImage';
 
 /** Returns the image at `sourceUri` as a data URI, with the temporary file that the caller must delete. */
 export async function resizeCover(
   sourceUri: string,
-  { width }: ImageSize,
+  size: ImageSize,
 ): Promise<{ dataUri: string; temporaryUri: string }> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  let image: ImageRef | undefined;
+  const image = await renderImage(sourceUri, size);
   try {
-    image = await context.resize({ width }).renderAsync();
     const { uri, base64 } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: COVER_JPEG_QUALITY,
@@ -19,7 +19,6 @@ export async function resizeCover(
     // The iOS print engine cannot load local files.
     return { dataUri: `data:image/jpeg;base64,${base64}`, temporaryUri: uri };
   } finally {
-    image?.release();
-    context.release();
+    image.release();
   }
 }

@@ -1,6 +1,6 @@
 import { openTab, pressButton } from '../../e2e/phone/preview';
+import { EXTREME_SPEND_SCARVES } from '../../utils/statisticsScarves';
 import { captureScene, definePhoneScene } from '../phoneScene';
-import { EXTREME_SPEND_SCARVES } from '../statisticsScarves';
 
 function openStatistics(page) {
   return openTab(page, 'Statistics');

@@ -5,11 +5,14 @@ const PRELOADED_PAGE_LOADERS = {
   lookbook: async () => (await import('../pages/lookbook/LookbookPage')).LookbookPage,
   deleted: async () => (await import('../pages/deleted/RecentlyDeletedPage')).RecentlyDeletedPage,
   premium: async () => (await import('../pages/premium/PremiumPage')).PremiumPage,
+  statistics: async () => (await import('../pages/statistics/StatisticsPage')).StatisticsPage,
   settings: async () => (await import('../pages/settings/SettingsPage')).SettingsPage,
 };
 
 export const PAGE_LOADERS = {
   ...PRELOADED_PAGE_LOADERS,
+  export: async () => (await import('../pages/export/ExportPage')).ExportPage,
+  import: async () => (await import('../pages/import/ImportPage')).ImportPage,
   privacy: async () => (await import('../pages/privacy/PrivacyPage')).PrivacyPage,
   deleteAccount: async () =>
     (await import('../pages/deleteAccount/DeleteAccountPage')).DeleteAccountPage,

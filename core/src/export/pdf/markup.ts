@@ -1,10 +1,11 @@
 import { computePageLayout, type PageLayout } from './pageLayout';
-import type { PaperSize } from './paperSize';
+import { getPaperSize, type PaperSize } from './paperSize';
 import { createPageStyleSheet, createPaperRule } from './styleSheet';
 import { formatTimestampDate } from '../../scarf/dates';
 import { formatNumber, NOT_RECORDED_LABEL, type DisplayField } from '../../scarf/labels';
 import { getCoverPhoto } from '../../scarf/photos';
 import type { ScarfEntry } from '../../scarf/schema';
+import type { CoreServices } from '../../services';
 import { createBrandMarkSvg } from '../../theme/brandMark';
 import { COLORS } from '../../theme/tokens';
 import { escapeHtml } from '../../utils/escapeHtml';
@@ -22,6 +23,13 @@ export interface CatalogueOptions {
   locale: string;
   /** The instant whose date each page bears. */
   time: number;
+}
+
+export function getCatalogueOptions({
+  region,
+  getTime,
+}: Pick<CoreServices, 'region' | 'getTime'>): CatalogueOptions {
+  return { paperSize: getPaperSize(region.regionCode), locale: region.locale, time: getTime() };
 }
 
 /** Returns a self-contained HTML document, which has no script and loads nothing. */

@@ -1,0 +1,48 @@
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-xl);
+}
+
+.countCard {
+  flex: 1 1 14rem;
+  gap: var(--space-xs);
+}
+
+.spendCard {
+  flex: 100 1 24rem;
+  justify-content: space-between;
+  gap: var(--space-md);
+}
+
+.spendHeading {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: var(--space-md);
+}
+
+.scarfCount {
+  font: 500 3.25rem/1.1 var(--font-serif);
+}
+
+.totals {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-lg) 0;
+}
+
+.totals > li {
+  min-width: max(25%, 9rem);
+  padding-right: var(--space-lg);
+}
+
+.total {
+  font: 500 clamp(1.375rem, 2.4vw, 2rem)/1.3 var(--font-serif);
+  overflow-wrap: anywhere;
+}
+
+.caption {
+  color: var(--color-text-secondary);
+  font: var(--type-small);
+}
