@@ -11,7 +11,7 @@ import { processInTimeSlices, type TaskOptions } from '../utils/timeSlices';
 const SCARVES_PER_BATCH = 50;
 
 export interface RestoreContext {
-  stores: Pick<Stores, 'repository' | 'collection' | 'sync'>;
+  stores: Stores;
   photoFiles: PhotoFileStore;
 }
 
@@ -41,6 +41,12 @@ export async function applyBackup(
   return counts;
 }
 
+export function countNewScarves({ stores }: RestoreContext, backup: VerifiedBackup): number {
+  const { entries } = stores.repository.store.getState();
+  return backup.scarves.filter((scarf) => !hasScarf(entries.get(resolveScarfId(entries, scarf.id))))
+    .length;
+}
+
 async function extractPhoto(
   photoFiles: PhotoFileStore,
   backup: VerifiedBackup,
@@ -58,7 +64,7 @@ async function extractPhoto(
 }
 
 async function storeScarves(
-  { repository, collection }: RestoreContext['stores'],
+  { repository, collection }: Stores,
   scarves: readonly BackupScarf[],
 ): Promise<RestoreOutcome[]> {
   const { entries } = repository.store.getState();
@@ -78,7 +84,7 @@ async function storeScarves(
 
 /** A sync moves a restored scarf that met a tombstone to its recovery id, where a repeat must find it. */
 function resolveScarfId(entries: ReadonlyMap<string, StoredEntry>, id: string): string {
-  if (entries.has(id)) return id;
+  if (entries.size === 0 || entries.has(id)) return id;
   const recoveryId = deriveRecoveryId(id);
   return entries.has(recoveryId) ? recoveryId : id;
 }

@@ -1,0 +1,79 @@
+import { parseMaterialCell, parseSeasonCell, parseSizeCell, parseStatusCell } from './choiceCells';
+import { expandYear, parseDateCell, type DateOptions } from './dateCell';
+import { parseCurrencyCell, parsePriceCell, type PriceOptions } from './priceCell';
+import {
+  MAX_DESIGN_NAME_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
+  MIN_YEAR,
+  type ScarfFieldName,
+  type ScarfFields,
+} from '../../scarf/fields';
+
+export type CellOptions = DateOptions & PriceOptions;
+
+/** `hasRemainder` marks a cell that says more than the fields hold. */
+type CellReading = Partial<ScarfFields> & { hasRemainder?: boolean };
+
+/** Returns null when `text` does not fit the field. `fields` holds what the earlier readers gave. */
+type CellReader = (text: string, options: CellOptions, fields: ScarfFields) => CellReading | null;
+
+/** In the order in which they run. */
+export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
+  designName: (text) => (text.length <= MAX_DESIGN_NAME_LENGTH ? { designName: text } : null),
+  designer: (text) => (isShortText(text) ? { designer: text } : null),
+  source: (text) => (isShortText(text) ? { source: text } : null),
+  notes: (text) => ({ notes: text }),
+  size(text) {
+    const size = parseSizeCell(text);
+    return size ? { size } : readOtherSize(text);
+  },
+  sizeOther: (text, _, { size, sizeOther }) =>
+    (size ?? 'other') === 'other' && sizeOther === null ? readOtherSize(text) : null,
+  material(text) {
+    const material = parseMaterialCell(text);
+    return material && { material, hasRemainder: /\d/.test(text.replace('100', '')) };
+  },
+  year(text, { maxYear }) {
+    // A number format can write 2005 as "2,005" or "2005.0".
+    const [, thousands, rest] = /^(\d)[.,'’\s]?(\d{3})(?:[.,]0+)?$/.exec(text) ?? [];
+    const year = Number(`${thousands}${rest}`);
+    return year >= MIN_YEAR && year <= maxYear ? { year } : null;
+  },
+  season: readSeason,
+  status(text) {
+    const status = parseStatusCell(text);
+    return status && { status };
+  },
+  acquiredOn(text, options) {
+    const acquiredOn = parseDateCell(text, options);
+    return acquiredOn === null ? null : { acquiredOn };
+  },
+  priceMinor: parsePriceCell,
+  currency(text, options, fields) {
+    // The price has taken this currency already, unless it has a sign of its own.
+    const currency = parseCurrencyCell(text, options.currency);
+    return currency !== null && currency === (fields.currency ?? currency) ? {} : null;
+  },
+};
+
+function isShortText(text: string): boolean {
+  return text.length <= MAX_SHORT_TEXT_LENGTH;
+}
+
+function readOtherSize(text: string): CellReading | null {
+  return isShortText(text) ? { size: 'other', sizeOther: text } : null;
+}
+
+/** A season such as "SS19" also gives the year, unless the row has another. */
+function readSeason(
+  text: string,
+  { maxYear }: CellOptions,
+  fields: ScarfFields,
+): CellReading | null {
+  const season = parseSeasonCell(text);
+  if (season === null) return null;
+  const yearText = /^\D*(\d{2}|\d{4})\D*$/.exec(text)?.[1];
+  const year = yearText ? expandYear(yearText, maxYear) : 0;
+  const isUsableYear = year >= MIN_YEAR && year <= maxYear && year === (fields.year ?? year);
+  return isUsableYear ? { season, year } : { season, hasRemainder: /\d/.test(text) };
+}

@@ -1,0 +1,66 @@
+import { indexSpellings, splitWords } from './spellings';
+import { normalizeSearchText } from '../../collection/search';
+import type { ScarfMaterial, ScarfSeason, ScarfSize, ScarfStatus } from '../../scarf/fields';
+
+const MATERIAL_BY_SPELLING = indexSpellings<ScarfMaterial>({
+  'silk-twill': 'silk twill, twill, twill silk, twill de soie, seidentwill, twill di seta',
+  'silk-mousseline': `silk mousseline, mousseline, mousseline silk, mousseline de soie, chiffon,
+    silk chiffon, chiffon silk, silk muslin, seidenchiffon`,
+  'cashmere-silk': `cashmere silk, silk cashmere, cash silk, cs, cachemire soie, soie cachemire,
+    kaschmir seide`,
+  wool: 'wool, merino, merino wool, laine, wolle, lana',
+  cotton: 'cotton, coton, baumwolle, cotone, algodon',
+  other: 'other, autre',
+});
+const SEASON_BY_SPELLING = indexSpellings<ScarfSeason>({
+  'spring-summer': `spring summer, ss, spring, summer, pe, printemps ete, printemps, ete, fs,
+    fruhjahr sommer, fruhling sommer, primavera estate`,
+  'autumn-winter': `autumn winter, fall winter, aw, fw, autumn, fall, winter, ah, automne hiver,
+    automne, hiver, hw, herbst winter, autunno inverno`,
+  none: 'none, no season',
+});
+const STATUS_BY_SPELLING = indexSpellings<ScarfStatus>({
+  keep: 'keep, keeper, keeping, kept, own, owned, have, in collection, garder, behalten',
+  unsure: 'unsure, not sure, maybe, undecided, uncertain, incertain, unsicher',
+  rehome: `rehome, to rehome, rehoming, sell, to sell, selling, for sale, swap, trade, donate,
+    give away, a vendre, verkaufen`,
+  want: 'want, wanted, wish, wish list, to buy, looking for, iso, grail, recherche, wunschliste',
+});
+// Each size has its inch equivalents, as sellers round them.
+const SIZE_BY_SPELLING = indexSpellings<ScarfSize>({
+  '45': '45, 17 in, 18 in, gavroche',
+  '65': '65, 26 in',
+  '70': '70, 27 in, 28 in',
+  '90': '90, 35 in, 36 in',
+  '140': '140, 54 in, 55 in, 56 in',
+  other: 'other',
+});
+const IGNORED_WORD_PATTERN = /^(\d+|and|et|und|pure|blend)$/;
+const INCH_UNIT_PATTERN = /"|''|inch(es)?|in\b/g;
+const SQUARE_PATTERN = /^(\d+)(?:[x×*]\1)?$/;
+
+function getSpelling(text: string): string {
+  return splitWords(text)
+    .filter((word) => !IGNORED_WORD_PATTERN.test(word))
+    .join('');
+}
+
+/** Plain "silk" gives null, because the weave would be a guess. */
+export function parseMaterialCell(text: string): ScarfMaterial | null {
+  return MATERIAL_BY_SPELLING.get(getSpelling(text)) ?? null;
+}
+
+export function parseSeasonCell(text: string): ScarfSeason | null {
+  return SEASON_BY_SPELLING.get(getSpelling(text)) ?? null;
+}
+
+export function parseStatusCell(text: string): ScarfStatus | null {
+  return STATUS_BY_SPELLING.get(splitWords(text).join('')) ?? null;
+}
+
+export function parseSizeCell(text: string): ScarfSize | null {
+  const measurement = normalizeSearchText(text).replace(/[.,]0+\b|carre|square|cms?\.?/g, '');
+  const unitless = measurement.replace(INCH_UNIT_PATTERN, '');
+  const spelling = unitless.replace(/ /g, '').replace(SQUARE_PATTERN, '$1');
+  return SIZE_BY_SPELLING.get(unitless === measurement ? spelling : `${spelling}in`) ?? null;
+}

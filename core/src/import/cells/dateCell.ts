@@ -1,0 +1,99 @@
+import { addDays } from 'date-fns/addDays';
+import { isExists } from 'date-fns/isExists';
+
+import { indexSpellings, splitWords } from './spellings';
+import { toCalendarDate } from '../../scarf/dates';
+import { MIN_YEAR } from '../../scarf/fields';
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const MONTH_BY_NAME = indexSpellings({
+  '1': 'jan, january, janv, janvier, januar, gennaio, enero',
+  '2': 'feb, february, fevr, fevrier, februar, febbraio, febrero',
+  '3': 'mar, march, mars, mrz, marz, marzo',
+  '4': 'apr, april, avr, avril, aprile, abril',
+  '5': 'may, mai, maggio, mayo',
+  '6': 'jun, june, juin, juni, giugno, junio',
+  '7': 'jul, july, juil, juillet, juli, luglio, julio',
+  '8': 'aug, august, aout, agosto',
+  '9': 'sep, sept, september, septembre, settembre, septiembre',
+  '10': 'oct, october, octobre, okt, oktober, ottobre, octubre',
+  '11': 'nov, november, novembre, noviembre',
+  '12': 'dec, december, decembre, dez, dezember, dicembre, diciembre',
+});
+const FILLER_WORD_PATTERN =
+  /^(st|nd|rd|th|er|of|de|[年月日]|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)$/;
+const TIME_OF_DAY_PATTERN = /(T|\s(at\s)?)\d{1,2}:\d{2}.*$/;
+const SERIAL_DATE_PATTERN = /^\d{5}(?=([.,]\d+)?$)/;
+const DAY_AND_MONTH_PATTERN = /^(\d{1,2})\D{1,3}(\d{1,2})\D{1,3}\d{2}/;
+
+export interface DateOptions {
+  /** Applies only to a date that could be read either way. */
+  dateOrder: DateOrder | null;
+  maxYear: number;
+}
+
+/** Returns `text` as `YYYY-MM-DD`, or null unless it gives an existing day, month and year. */
+export function parseDateCell(text: string, { dateOrder, maxYear }: DateOptions): string | null {
+  const words = splitWords(expandCompactDate(text).replace(TIME_OF_DAY_PATTERN, '')).filter(
+    (word) => !FILLER_WORD_PATTERN.test(word),
+  );
+  const [yearText = '', monthText = '', dayText] = orderDateWords(words, dateOrder);
+  if (words.length !== 3 || !/^(\d{2}|\d{4})$/.test(yearText)) return null;
+
+  const year = expandYear(yearText, maxYear);
+  const monthIndex = Number(MONTH_BY_NAME.get(monthText) ?? monthText) - 1;
+  const day = Number(dayText);
+  const isValid = year >= MIN_YEAR && year <= maxYear && isExists(year, monthIndex, day);
+  return isValid ? new Date(Date.UTC(year, monthIndex, day)).toISOString().slice(0, 10) : null;
+}
+
+/** Reads two digits as the latest such year that does not exceed `maxYear`. */
+export function expandYear(yearText: string, maxYear: number): number {
+  const year = Number(yearText);
+  return yearText.length > 2 ? year : maxYear - ((maxYear - year) % 100);
+}
+
+/** Returns the order that `values` prove, or else a value about which the user must be asked. */
+export function detectDateOrder(
+  values: readonly string[],
+  maxYear: number,
+): {
+  dateOrder: DateOrder | null;
+  ambiguousDate: string | null;
+} {
+  const provenOrders = new Set<DateOrder>();
+  let ambiguousDate: string | null = null;
+  for (const value of values) {
+    const [, first, second] = DAY_AND_MONTH_PATTERN.exec(value)?.map(Number) ?? [];
+    if (!first || !second || first === second || Math.min(first, second) > 12) continue;
+    if (first > 12) provenOrders.add('day-first');
+    else if (second > 12) provenOrders.add('month-first');
+    else ambiguousDate ??= parseDateCell(value, { dateOrder: 'day-first', maxYear }) && value;
+  }
+  const [dateOrder] = provenOrders;
+  return dateOrder && provenOrders.size === 1
+    ? { dateOrder, ambiguousDate: null }
+    : { dateOrder: null, ambiguousDate };
+}
+
+/** Expands `YYYYMMDD`, and the count of days since 30 December 1899 that an unformatted date cell holds. */
+function expandCompactDate(text: string): string {
+  const dayCount = SERIAL_DATE_PATTERN.exec(text)?.[0];
+  return dayCount
+    ? toCalendarDate(addDays(new Date(1899, 11, 30, 12), Number(dayCount)))
+    : text.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
+}
+
+/** Returns the words as year, month and day; none when their order is unknown. */
+function orderDateWords(words: readonly string[], dateOrder: DateOrder | null): readonly string[] {
+  const [first = '', second = '', third = ''] = words;
+  if (/^\d{4}$/.test(first)) return words;
+  if (MONTH_BY_NAME.has(first) || Number(second) > 12) return [third, first, second];
+  if (MONTH_BY_NAME.has(second) || Number(first) > 12 || Number(first) === Number(second)) {
+    return [third, second, first];
+  }
+  if (dateOrder === null) return [];
+  return dateOrder === 'day-first' ? [third, second, first] : [third, first, second];
+}

@@ -1,0 +1,58 @@
+import { indexSpellings, splitWords } from './cells/spellings';
+import type { CsvColumnName } from '../export/csvColumns';
+import { isCurrencyCode } from '../scarf/currencies';
+
+// When two columns name one field, the earlier spelling wins.
+const FIELD_BY_HEADER = indexSpellings<CsvColumnName>({
+  designName: `design name, scarf name, name, title, design, design title, name of design, scarf,
+    scarves, item name, item, product name, product, pattern name, pattern, model, titre, nom, titel,
+    titolo, titulo, nome, nombre`,
+  designer: `designer, designer name, artist, artist name, designer artist, artist designer,
+    designed by, illustrator, creator, dessinateur, artiste, auteur, createur, kunstler, artista,
+    disenador, maker, brand, house, marque, marke`,
+  size: `size, scarf size, format, dimensions, measurements, taille, mesures, grosse, groesse, misura,
+    tamano`,
+  sizeOther: 'other size, size other',
+  material: `material, materials, fabric, composition, fibre, fiber, matiere, materiaux,
+    materiaux techniques, tissu, stoff, materiale`,
+  season: 'season, saison, stagione, temporada',
+  year: `year, year issued, year of issue, issue year, release year, year released, design year,
+    issued, released, annee, millesime, jahr, anno, ano`,
+  status: 'status, decision, statut, stato, estado',
+  acquiredOn: `acquired on, date acquired, acquired date, acquisition date, date of acquisition,
+    purchase date, date purchased, date of purchase, date bought, purchased on, bought on, acquired,
+    purchased, bought, date d achat, date d acquisition, kaufdatum, data di acquisto,
+    fecha de compra, date, datum, data, fecha`,
+  source: `source, bought from, purchased from, acquired from, bought at, purchased at, where bought,
+    where purchased, place of purchase, seller, shop, store, vendor, boutique, from, where, vendeur,
+    quelle, gekauft bei`,
+  priceMinor: `price, price paid, purchase price, paid, amount paid, cost, amount, prix,
+    prix d achat, preis, kaufpreis, prezzo, precio`,
+  currency: 'currency, currency code, devise, wahrung, valuta, moneda',
+  notes: `notes, note, comments, comment, remarks, story, commentaires, remarques, notizen,
+    bemerkungen, notas, description`,
+  id: 'silkfold id',
+});
+const HEADER_SPELLINGS = [...FIELD_BY_HEADER.keys()];
+const UNIT_WORDS = ['in', 'en', 'cm', 'inches'];
+const MAX_HEADER_LENGTH = 80;
+
+export interface HeaderMatch {
+  field: CsvColumnName;
+  /** Lower is a better match. */
+  rank: number;
+}
+
+/** Finds the field that `header` names, ignoring case, accents, punctuation and units. */
+export function matchHeader(header: string): HeaderMatch | null {
+  if (header.length > MAX_HEADER_LENGTH) return null;
+  const spelling = splitWords(header.replace(/[([].*?[)\]]/g, ''))
+    .filter((word) => !UNIT_WORDS.includes(word) && !isCurrencyCode(word.toUpperCase()))
+    .join('');
+  const field = FIELD_BY_HEADER.get(spelling);
+  return field ? { field, rank: HEADER_SPELLINGS.indexOf(spelling) } : null;
+}
+
+export function countKnownHeaders(cells: readonly string[]): number {
+  return cells.filter((cell) => cell !== '' && matchHeader(cell) !== null).length;
+}

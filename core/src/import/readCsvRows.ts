@@ -1,0 +1,85 @@
+import Papa from 'papaparse';
+
+import { CsvFileError } from './CsvFileError';
+import { countKnownHeaders } from './headers';
+import type { ReadableFile } from './readableFile';
+import { removeFormulaGuard } from '../export/formulaGuard';
+
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_ROW_COUNT = 20_000;
+/** The header is looked for in this many non-empty rows. */
+export const HEADER_SEARCH_ROW_COUNT = 30;
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f]/g;
+const DELIMITERS = [',', ';', '\t', '|'];
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it: from 1, counting empty rows. */
+  rowNumber: number;
+  cells: readonly string[];
+}
+
+/** Returns the non-empty rows of `file`, with trimmed cells. */
+export async function readCsvRows(file: ReadableFile): Promise<CsvRow[]> {
+  if (file.byteLength > MAX_FILE_MEGABYTES * 1024 * 1024) {
+    throw new CsvFileError('too-large', `byteLength ${file.byteLength} exceeds the limit`);
+  }
+  const text = decodeText(await file.readBytes(0, file.byteLength))
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .replace(/\r\n?/g, '\n');
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: detectDelimiter(text),
+    newline: '\n',
+    // Fast mode splits the whole text before the row limit can end the parse.
+    fastMode: false,
+    step({ data, errors: [error] }) {
+      rowNumber += 1;
+      // After a stray quote, the following rows would merge into one cell.
+      if (error) throw new CsvFileError('invalid-quotes', error.message, rowNumber);
+      const cells = data.map((cell) => removeFormulaGuard(cell).trim());
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+    },
+  });
+  return rows;
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new CsvFileError('too-many-rows', `rowCount exceeds ${MAX_ROW_COUNT}`);
+  }
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new CsvFileError('not-utf8', 'The bytes are not valid UTF-8');
+  }
+}
+
+/** Papa's own guess is misled by a title row and by decimal commas. */
+function detectDelimiter(text: string): string | undefined {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data: rows } = Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
+    const splitRows = rows.filter((cells) => cells.length > 1);
+    const knownHeaderCount = Math.max(0, ...rows.map(countKnownHeaders));
+    const isHeaderSplit = splitRows.some((cells) => countKnownHeaders(cells) === knownHeaderCount);
+    return {
+      delimiter,
+      knownHeaderCount,
+      splitRowCount: isHeaderSplit ? splitRows.length : -splitRows.length,
+    };
+  });
+  // Under a single heading, the best delimiter is the one that splits the fewest rows.
+  return candidates.sort(
+    (left, right) =>
+      right.knownHeaderCount - left.knownHeaderCount || right.splitRowCount - left.splitRowCount,
+  )[0]?.delimiter;
+}

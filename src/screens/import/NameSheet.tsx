@@ -1,0 +1,63 @@
+import type { ImportRow } from '@silkfold/core/import/convertRow';
+import { describeCells } from '@silkfold/core/import/previewText';
+import { getDesignNameError, toSingleLine } from '@silkfold/core/scarf/formValidation';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+
+interface NameSheetProps {
+  /** Null closes the sheet. */
+  row: ImportRow | null;
+  onSave: (rowNumber: number, designName: string) => void;
+  onClose: () => void;
+}
+
+export function NameSheet({ row, onSave, onClose }: NameSheetProps): ReactNode {
+  // The form outlasts `row`, so that a dismissed sheet reopens with what was typed.
+  const [form, setForm] = useState({ row, text: '', isSubmitted: false });
+  if (row !== null && row !== form.row)
+    setForm({ row, text: row.fields.designName, isSubmitted: false });
+  const designName = toSingleLine(form.text);
+  const error = getDesignNameError(designName);
+
+  function saveName(): void {
+    setForm({ ...form, isSubmitted: true });
+    if (error !== null || row === null) return;
+    onSave(row.rowNumber, designName);
+    onClose();
+  }
+
+  const footer = (
+    <>
+      <Button label="Save name" onPress={saveName} />
+      <Button label="Skip this row" variant="secondary" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={`Name row ${form.row?.rowNumber}`}
+      isOpen={row !== null}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Text color="textSecondary" numberOfLines={4}>
+        {form.row && describeCells(form.row)}
+      </Text>
+      <TextField
+        label="Design name"
+        isInSheet
+        autoCapitalize="words"
+        enterKeyHint="done"
+        // The sheet's portal renders one pass late, which would move the cursor of a controlled input.
+        defaultValue={form.text}
+        error={form.isSubmitted ? error : null}
+        onChangeText={(text) => setForm({ ...form, text })}
+        onSubmitEditing={saveName}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { TitledMessage } from '@silkfold/core/import/fileErrorText';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { ScarfIllustration } from '../../components/ScarfIllustration';
+import { ScreenContent } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+interface StatusViewProps extends TitledMessage {
+  /** Without one, the view shows the scarves that mark a success. */
+  icon?: IconName;
+  footer: ReactNode;
+}
+
+/** A step that is only a message: reading, a rejected file or a result. */
+export function StatusView({ icon, title, message, footer }: StatusViewProps): ReactNode {
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <ScreenContent footer={footer}>
+      <EmptyState
+        icon={icon}
+        illustration={!icon && <ScarfIllustration variant="collection" />}
+        title={title}
+        message={message}
+      />
+    </ScreenContent>
+  );
+}
+
+export function RejectedFileView({
+  onChooseFile,
+  ...text
+}: TitledMessage & { onChooseFile: () => void }): ReactNode {
+  return (
+    <StatusView
+      icon="alert-circle-outline"
+      {...text}
+      footer={<Button label="Choose another file" onPress={onChooseFile} />}
+    />
+  );
+}
+
+export function ViewCollectionButton(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="View collection"
+      onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Collection' }))}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ImportState, MappingStep } from '@silkfold/core/import/importState';
+import { needsCurrencyChoice } from '@silkfold/core/import/mapping';
+import { MAPPING_TEXT } from '@silkfold/core/import/mappingText';
+import { CURRENCIES } from '@silkfold/core/scarf/currencies';
+import type { ReactElement } from 'react';
+import type { StoreApi } from 'zustand';
+
+import styles from './ImportPage.module.css';
+import { Checkbox } from '../../components/Checkbox';
+import { SelectField } from '../../components/Field';
+
+interface MappingOptionFieldsProps {
+  store: StoreApi<ImportState>;
+  step: MappingStep;
+}
+
+export function MappingOptionFields({ store, step }: MappingOptionFieldsProps): ReactElement {
+  const { setOptions, setHasHeaderRow } = store.getState();
+  const { mapping, isHeaderUncertain } = step;
+  return (
+    <>
+      {needsCurrencyChoice(mapping) && (
+        <SelectField
+          label={MAPPING_TEXT.currencyOption}
+          hint={MAPPING_TEXT.currencyHint}
+          value={mapping.currency}
+          onChange={(event) => setOptions({ currency: event.target.value })}
+        >
+          {CURRENCIES.map(({ code, name }) => (
+            <option key={code} value={code}>
+              {code} · {name}
+            </option>
+          ))}
+        </SelectField>
+      )}
+      {isHeaderUncertain && (
+        <Checkbox
+          checked={mapping.table.headerRow !== null}
+          onChange={(event) => setHasHeaderRow(event.target.checked)}
+        >
+          <OptionLabel label={MAPPING_TEXT.headerOption} hint={MAPPING_TEXT.headerHint} />
+        </Checkbox>
+      )}
+      <Checkbox
+        checked={mapping.keepsUnparsedValues}
+        onChange={(event) => setOptions({ keepsUnparsedValues: event.target.checked })}
+      >
+        <OptionLabel
+          label={MAPPING_TEXT.unparsedValuesOption}
+          hint={MAPPING_TEXT.unparsedValuesHint}
+        />
+      </Checkbox>
+    </>
+  );
+}
+
+function OptionLabel({ label, hint }: { label: string; hint: string }): ReactElement {
+  return (
+    <span>
+      {label}
+      <br />
+      <span className={styles.hint}>{hint}</span>
+    </span>
+  );
+}
