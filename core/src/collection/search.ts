@@ -34,7 +34,8 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-const getSearchableText = memoizeByReference((scarf: Scarf): string => {
+/** The normalised text of every searchable field, starting with the design name. */
+export const getSearchableText = memoizeByReference((scarf: Scarf): string => {
   const material = scarf.material && MATERIAL_LABELS[scarf.material];
   return normalizeSearchText(
     [scarf.designName, scarf.designer, material, scarf.source, scarf.sizeOther, scarf.notes].join(
