@@ -1,0 +1,40 @@
+import type { PhotoEncoder } from '@silkfold/core/editor/importPhoto';
+import {
+  fitImageSize,
+  PHOTO_JPEG_QUALITY,
+  PHOTO_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+} from '@silkfold/core/scarf/photos';
+
+import { encodeJpeg } from './encodeJpeg';
+
+/** Its sources are object URLs. */
+export const browserPhotoEncoder: PhotoEncoder = {
+  async encodePhoto(objectUrl) {
+    const bitmap = await decodeImage(objectUrl).catch(() => null);
+    if (bitmap === null) return null;
+    try {
+      return {
+        ...fitImageSize(bitmap, PHOTO_MAX_EDGE_PX),
+        bytes: await encodeBytes(bitmap, PHOTO_MAX_EDGE_PX),
+        thumbnailBytes: await encodeBytes(bitmap, THUMBNAIL_MAX_EDGE_PX),
+      };
+    } finally {
+      bitmap.close();
+    }
+  },
+  releaseSource: async (objectUrl) => URL.revokeObjectURL(objectUrl),
+};
+
+/** The browser applies the EXIF orientation. */
+async function decodeImage(objectUrl: string): Promise<ImageBitmap> {
+  const image = new Image();
+  image.src = objectUrl;
+  await image.decode();
+  return createImageBitmap(image);
+}
+
+async function encodeBytes(bitmap: ImageBitmap, maxEdge: number): Promise<Uint8Array> {
+  const blob = await encodeJpeg(bitmap, maxEdge, PHOTO_JPEG_QUALITY);
+  return new Uint8Array(await blob.arrayBuffer());
+}
