@@ -1,6 +1,6 @@
 import type { EditorSession } from './editorSession';
 import { FREE_SCARF_LIMIT, isScarfUnlocked } from '../collection/freeLimit';
-import { normalizeSearchText } from '../collection/search';
+import { getSearchableText, normalizeSearchText } from '../collection/search';
 import { sortEntries, type SortOrder } from '../collection/sort';
 import { applyScarfEdit, createEntry } from '../scarf/changes';
 import { toScarfFields } from '../scarf/formValidation';
@@ -12,7 +12,6 @@ import {
   type StoredEntry,
 } from '../scarf/schema';
 import type { CoreServices } from '../services';
-import { memoizeByReference } from '../utils/memoize';
 
 /** The collection as it is now, which a sync may have changed since the editor opened. */
 interface CollectionSnapshot {
@@ -24,15 +23,6 @@ interface CollectionSnapshot {
 
 type NoticeServices = Pick<CoreServices, 'region' | 'getTime'>;
 
-const getNormalizedName = memoizeByReference((scarf: Scarf) =>
-  normalizeSearchText(scarf.designName),
-);
-
-const getEntryByName = memoizeByReference(
-  (entries: readonly ScarfEntry[]) =>
-    new Map(entries.map((entry) => [getNormalizedName(entry.scarf), entry])),
-);
-
 /** Returns a notice when the user has entered the design name of another scarf. */
 export function getSameNameNotice(
   { scarfId, values, initialValues }: EditorSession,
@@ -40,8 +30,13 @@ export function getSameNameNotice(
 ): string | null {
   const name = normalizeSearchText(values.designName);
   if (name === normalizeSearchText(initialValues.designName)) return null;
-  const scarf = getEntryByName(entries).get(name)?.scarf;
-  if (scarf === undefined || scarf.id === scarfId) return null;
+  // The search cache rules out nearly every scarf, so that few names are normalised here.
+  const hasSameName = (scarf: Scarf): boolean =>
+    getSearchableText(scarf).startsWith(name) &&
+    (getSearchableText(scarf)[name.length] ?? ' ') === ' ' &&
+    normalizeSearchText(scarf.designName) === name;
+  const scarf = entries.find((entry) => entry.id !== scarfId && hasSameName(entry.scarf))?.scarf;
+  if (scarf === undefined) return null;
   const location = scarf.status === 'want' ? 'on your Want list' : 'in your collection';
   return `“${scarf.designName}” is already ${location}. You can still save this one.`;
 }

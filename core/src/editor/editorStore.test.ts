@@ -51,6 +51,16 @@ describe('saving', () => {
     expect(getEntries()).toEqual([]);
   });
 
+  it('returns to the form when text is typed while Save waits for a photo', async () => {
+    const { editor, actions, saveAs, changeValues } = await openTestEditor();
+    const tasks = [actions.addPhotos(createSourceImages(1)), saveAs('Rose')];
+
+    changeValues({ notes: 'Typed after Save' });
+    await Promise.all(tasks);
+
+    expect(editor.getState().status).toBe('editing');
+  });
+
   it('keeps a field that a sync changed during the edit', async () => {
     const entry = createTestEntry();
     const { stores, saveAs, getEntries } = await openTestEditor({ entry });

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   getRemainingPhotoCount,
@@ -96,12 +97,14 @@ export function createEditorStore(
     }
 
     async function saveEdit(fields: ScarfFields): Promise<void> {
-      const { status, photoFailures } = getState();
+      const { status, session, photoFailures } = getState();
       if (status !== 'editing') return;
       setState({ status: 'saving', hasSaveFailed: false });
       await enqueueTask(async () => {
-        // The user has not seen the failure of a photo that was still pending at the time of Save.
-        if (getState().photoFailures !== photoFailures) return setState({ status: 'editing' });
+        // Closing now would hide a photo that failed, or lose text that was typed, during the wait.
+        const isOutdated =
+          getState().photoFailures !== photoFailures || getSession().values !== session.values;
+        if (isOutdated) return setState({ status: 'editing' });
         try {
           const savedScarfId = await collection.getState().saveScarf({ ...getSession(), fields });
           setState({ status: 'closed', savedScarfId });
@@ -119,8 +122,10 @@ export function createEditorStore(
       isPicking: false,
       importCount: initialSession.pendingPhotos.length,
       photoFailures: [],
-      // react-hook-form mutates the object that it reports.
-      setValues: (values) => updateSession({ values: { ...values } }),
+      setValues(values) {
+        // react-hook-form mutates the object that it reports.
+        if (!shallow(values, getSession().values)) updateSession({ values: { ...values } });
+      },
       addPhotos,
       resumeImport,
       saveEdit,
@@ -160,6 +165,6 @@ export function createEditorStore(
 }
 
 /** True while leaving the editor would lose something. */
-export function selectIsDirty({ status, session }: EditorState): boolean {
-  return status !== 'closed' && hasUnsavedChanges(session);
+export function selectIsDirty({ status, session, isPicking }: EditorState): boolean {
+  return status !== 'closed' && (isPicking || hasUnsavedChanges(session));
 }

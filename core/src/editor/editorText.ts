@@ -19,7 +19,7 @@ export function getDiscardText(
     title: isNewScarf ? 'Discard this scarf?' : 'Discard your changes?',
     message: isNewScarf
       ? 'It hasn’t been saved, so what you’ve entered will be lost.'
-      : 'The scarf will stay as it was when you last saved it.',
+      : 'The scarf will stay as you last saved it.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
   };

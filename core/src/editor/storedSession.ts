@@ -30,11 +30,7 @@ export function persistSession(
   return storage
     .runExclusive(() => {
       const state = editor.getState();
-      // Android may destroy the activity behind the picker, whose result then needs a form to return to.
-      const isAwaitingPicker = state.isPicking && state.status !== 'closed';
-      return selectIsDirty(state) || isAwaitingPicker
-        ? storedSession.write(state.session)
-        : storedSession.remove();
+      return selectIsDirty(state) ? storedSession.write(state.session) : storedSession.remove();
     })
     .catch(() => undefined); // On a full disk the form stays usable, and Save reports the failure.
 }
@@ -69,15 +65,16 @@ export function startSessionAutosave(
   };
 }
 
-/** Returns the edit that a killed process left unsaved, with the images that its picker never delivered. */
+/**
+ * Returns the edit that a killed process left unsaved, with the images that its picker never
+ * delivered. It never rejects, because the collection must open regardless.
+ */
 export async function restoreSession(
   { storage, createId }: Pick<CoreServices, 'storage' | 'createId'>,
   getUndeliveredImages: () => Promise<SourceImage[]>,
 ): Promise<EditorSession | null> {
-  // An unreadable session must not keep the collection from opening.
-  const session = await getStoredSession(storage)
-    .read()
-    .catch(() => null);
+  const storedSession = getStoredSession(storage);
+  const session = await storedSession.read().catch(() => null);
   if (session === null) return null;
 
   const images = await getUndeliveredImages().catch(() => []);
@@ -85,7 +82,9 @@ export async function restoreSession(
     .slice(0, getRemainingPhotoCount(session))
     .map((image) => ({ ...image, id: createId() }));
   const restoredSession = { ...session, pendingPhotos: [...session.pendingPhotos, ...addedPhotos] };
-  return hasUnsavedChanges(restoredSession) ? restoredSession : null;
+  if (hasUnsavedChanges(restoredSession)) return restoredSession;
+  await storedSession.remove().catch(() => undefined);
+  return null;
 }
 
 /** Deletes the photo files that belong neither to a scarf nor to the stored session. */

@@ -33,7 +33,7 @@ it('returns every sample scarf unchanged when its form is saved untouched', () =
 it.each([
   [{ designName: '  Rose\ndes Vents ' }, { designName: 'Rose des Vents' }],
   [{ designer: '   ' }, { designer: null }],
-  [{ notes: ' One\n\nTwo\n' }, { notes: 'One\n\nTwo' }],
+  [{ notes: ' One\r\n\nTwo\n' }, { notes: 'One\n\nTwo' }],
   [{ year: '1930' }, { year: 1930 }],
   [{ year: ' 2026 ' }, { year: 2026 }],
   [{ year: '１９９８' }, { year: 1998 }],
@@ -111,7 +111,7 @@ it('accepts only fields that the stored schema can read back', () => {
   );
 
   const acceptedFields = fc
-    .sample(changesArbitrary, { seed: 1, numRuns: 1000 })
+    .sample(changesArbitrary, { seed: 1, numRuns: 5000 })
     .map((changes) => resolveForm(changes).values)
     .filter((fields) => 'designName' in fields);
 

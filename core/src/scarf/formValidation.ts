@@ -42,7 +42,7 @@ export function toScarfFields(values: ScarfFormValues, locale: string): ScarfFie
     source: toSingleLine(values.source) || null,
     priceMinor,
     currency: priceMinor === null ? null : values.currency,
-    notes: values.notes.trim(),
+    notes: values.notes.replace(/\r\n?/g, '\n').trim(),
   };
 }
 
@@ -60,9 +60,7 @@ export function createScarfResolver({
     const fields = toScarfFields(values, locale);
     const hasInvalidPrice = values.price.trim() !== '' && fields.priceMinor === null;
     const messages: Partial<Record<FormFieldName, string | null>> = {
-      designName: fields.designName
-        ? getLengthError(fields.designName, MAX_DESIGN_NAME_LENGTH)
-        : 'Give this scarf a name',
+      designName: getDesignNameError(fields.designName),
       designer: getLengthError(fields.designer, MAX_SHORT_TEXT_LENGTH),
       sizeOther: getLengthError(fields.sizeOther, MAX_SHORT_TEXT_LENGTH),
       year: values.year.trim() && getYearError(fields.year, getTime()),
@@ -81,7 +79,11 @@ export function createScarfResolver({
   };
 }
 
-function toSingleLine(text: string): string {
+export function getDesignNameError(designName: string): string | null {
+  return designName ? getLengthError(designName, MAX_DESIGN_NAME_LENGTH) : 'Give this scarf a name';
+}
+
+export function toSingleLine(text: string): string {
   return text.replace(/[\r\n\t]+/g, ' ').trim();
 }
 

@@ -5,8 +5,10 @@ import {
   type ChoiceFieldName,
 } from '@silkfold/core/scarf/formText';
 import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
+import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { FormTextField } from './FormTextField';
 import { Card } from '../../../components/Card';
@@ -46,6 +48,7 @@ function ChoiceField({ name }: { name: ChoiceFieldName }): ReactNode {
             role="radio"
             label={label}
             isSelected={value === field.value}
+            style={name === 'size' && styles.sizeChip}
             onPress={() => toggleValue(value)}
           />
         ))}
@@ -53,3 +56,8 @@ function ChoiceField({ name }: { name: ChoiceFieldName }): ReactNode {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // The six sizes share one row wherever they fit.
+  sizeChip: { flexGrow: 1, minWidth: SIZES.chip, maxWidth: 104, paddingHorizontal: SPACING.sm },
+});

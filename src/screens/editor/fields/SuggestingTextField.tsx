@@ -3,11 +3,11 @@ import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFieldFocus } from './FieldFocusContext';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
-import { Chip, ChipGroup } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
 import { useQueryStore } from '../../../hooks/useStores';
 
 /** A text field that offers the values already in the collection. */
@@ -22,10 +22,16 @@ export function SuggestingTextField({
   const suggestions = activeName === name ? getSuggestions(entries, name, typedText) : [];
 
   return (
-    <View style={styles.container}>
+    <View>
       <FormTextField name={name} nextName={nextName} autoCapitalize="words" />
       {suggestions.length > 0 && (
-        <ChipGroup>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.suggestions}
+        >
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -34,10 +40,14 @@ export function SuggestingTextField({
               onPress={() => setValue(name, suggestion, { shouldValidate: true })}
             />
           ))}
-        </ChipGroup>
+        </ScrollView>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  // One row fits above the keyboard. It scrolls to the edges of the card.
+  scrollView: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
+  suggestions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

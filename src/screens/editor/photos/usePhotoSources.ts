@@ -52,6 +52,7 @@ export function usePhotoSources(): PhotoSources {
 
   function openLibrary(): Promise<void> {
     return editor.getState().pickPhotos(async (maxCount) => {
+      // Android may destroy the activity behind the picker, whose result then needs a form to return to.
       await persistSession(editor, storage);
       return photoLibrary.pickImages(maxCount);
     });
