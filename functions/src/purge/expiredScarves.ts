@@ -39,12 +39,12 @@ export function purgeScarf(
     if (time - scarf.serverUpdatedAt.toMillis() < RETENTION_MS) return;
 
     const { id, ownerId, schemaVersion, updatedAt, revisionId, deletedAt } = scarf;
-    const photos = await transaction.get(
-      firestore
-        .collection(COLLECTIONS.photos)
-        .where('ownerId', '==', ownerId)
-        .where('scarfId', '==', id),
-    );
+    // Needs no lock of its own: clients write photos only in a batch with their scarf.
+    const photos = await firestore
+      .collection(COLLECTIONS.photos)
+      .where('ownerId', '==', ownerId)
+      .where('scarfId', '==', id)
+      .get();
     const tombstone: TombstoneDocument & { serverUpdatedAt: FieldValue } = {
       id,
       ownerId,

@@ -26,17 +26,22 @@ export async function purgeDeletedRecords(context: MediaContext): Promise<void> 
     await processDocuments(createExpiredScarvesQuery(context), (scarf) =>
       purgeScarf(context, scarf.ref),
     ),
-    await processDocuments(createDueQuery(COLLECTIONS.signInStates), (row) => row.ref.delete()),
-    await processDocuments(createDueQuery(COLLECTIONS.rateLimits), (row) => row.ref.delete()),
+    await processDocuments(createDueQuery(COLLECTIONS.signInStates), deleteUnchangedRow),
+    await processDocuments(createDueQuery(COLLECTIONS.rateLimits), deleteUnchangedRow),
     await processDocuments(createDueQuery(COLLECTIONS.mediaDeletions), async (row) => {
       await bucket.deletePrefix(row.get('keyPrefix'));
-      await row.ref.delete();
+      await deleteUnchangedRow(row);
     }),
   ];
 
   const failureCount = failureCounts.reduce((sum, count) => sum + count);
   if (failureCount > 0)
     throw new Error(`purgeDeletedRecords ended with failureCount ${failureCount}`);
+}
+
+/** Rejects if `row` was written after the query, which may have postponed its deleteAfter. */
+function deleteUnchangedRow(row: QueryDocumentSnapshot): Promise<unknown> {
+  return row.ref.delete({ lastUpdateTime: row.updateTime });
 }
 
 /** Returns the number of documents that failed. A failure does not hold back the other documents. */
