@@ -37,6 +37,8 @@ export function createShutdownSignal(): AbortSignal {
 
 /** Exits with the code that `main` returns, which also closes the servers in this process. */
 export function runMain(main: () => Promise<number>): void {
+  // Ctrl-C also ends the reader of a pipeline, and the resulting EPIPE must not abort the shutdown.
+  process.stdout.on('error', () => {});
   main().then(
     (exitCode) => process.exit(exitCode),
     (error: Error) => {

@@ -30,7 +30,7 @@ export function renderInboxPage(messages: readonly InboxMessage[]): string {
   iframe { display: block; width: 100%; height: 560px; border: 0; }
 </style>
 <h1>Dev inbox</h1>
-<p>Mail from the dev backend arrives here and goes no further. <a href="/">Check for new mail</a></p>
+<p>Mail from the dev backend arrives here and goes no further.<br><a href="/">Check for new mail</a></p>
 ${items || '<p>Nothing yet. Choose Send code in the app or on the website.</p>'}
 </html>`;
 }

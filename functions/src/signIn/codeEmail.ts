@@ -6,9 +6,9 @@ import type { EmailContent } from './mailer';
 import { MINUTE_MS } from '../durations';
 
 const HEADING = 'Your sign-in code';
-const INSTRUCTION = `Enter it in Silkfold within ${CODE_LIFETIME_MS / MINUTE_MS} minutes. It works once.`;
+const INSTRUCTION = `Enter it in Silkfold within ${CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
 const SAFETY_NOTE =
-  'Didn’t ask for a code? You can ignore this email. Nobody can sign in without it, so keep it to yourself.';
+  'It works once, and is for you alone. If you didn’t ask for a code, you can safely ignore this email.';
 
 // Mail clients load neither web fonts nor SVG, and a remote image would reveal when it is read.
 const SERIF_FONTS = "Georgia, 'Times New Roman', serif";
