@@ -1,6 +1,6 @@
 import type { CollectionStatistics, YearCount } from './statistics';
 import { getMaxCount } from './statisticsBreakdowns';
-import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
+import { formatNumber, formatScarfCount } from '../scarf/labels';
 
 export const STATISTICS_TEASER_TEXT = {
   title: 'Your collection, in figures',
@@ -68,7 +68,7 @@ export function formatChartCaption({ acquisitions, undatedCount }: CollectionSta
     );
   }
   if (undatedCount > 0) {
-    sentences.push(`${formatCount(undatedCount, 'scarf has', 'scarves have')} no date.`);
+    sentences.push(`The chart leaves out ${formatScarfCount(undatedCount)} with no date.`);
   }
   return sentences.join(' ');
 }
