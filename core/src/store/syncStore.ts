@@ -4,9 +4,10 @@ import type { AccountState } from './accountStore';
 import type { AccountContext } from '../account/accountContext';
 import { createCursor } from '../account/accountStorage';
 import { endSession } from '../account/session';
-import { addToBacklog, EMPTY_BACKLOG, type Backlog } from '../sync/backlog';
+import { EMPTY_BACKLOG, type Backlog } from '../sync/backlog';
 import { createSyncRunner, type SyncRunner } from '../sync/createSyncRunner';
 import { IDLE_ACTIVITY, type SyncActivity } from '../sync/syncActivity';
+import { trackBacklog } from '../sync/trackBacklog';
 
 /** Without a session the actions do nothing. A failed sync sets `failure` and does not reject. */
 export interface SyncState extends SyncActivity, Backlog {
@@ -31,13 +32,14 @@ export function createSyncStore(
   { account, syncEntitlement }: SyncStoreOptions,
 ): StoreApi<SyncState> {
   const { backend, repository, accountStorage, createId } = context;
+  const listBacklogEntries = trackBacklog(repository, (backlog) => store.setState(backlog));
   let runner: SyncRunner | null = null;
 
   function getRunner(): SyncRunner | null {
     const { session } = account.getState();
     if (backend === null || session === null) return null;
     return (runner ??= createSyncRunner({
-      sessionContext: { ...context, backend, session },
+      sessionContext: { ...context, backend, session, listBacklogEntries },
       syncEntitlement,
       endSession: (reason) => endSession(context, session, reason),
       reportActivity: (activity) => store.setState(activity),
@@ -79,11 +81,5 @@ export function createSyncStore(
     if (state.session !== previousState.session) abortSync();
   });
   accountStorage.store.subscribe(({ lastSyncAt }) => store.setState({ lastSyncAt }));
-  let backlog = EMPTY_BACKLOG;
-  repository.store.subscribe(({ changes }, previousState) => {
-    const previousEntries = [...changes.keys()].map((id) => previousState.entries.get(id));
-    backlog = addToBacklog(addToBacklog(backlog, previousEntries, -1), changes.values());
-    store.setState(backlog);
-  });
   return store;
 }

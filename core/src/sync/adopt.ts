@@ -19,8 +19,8 @@ function isGuestEntry(entry: StoredEntry | null): entry is ScarfEntry {
 }
 
 export async function adoptGuestRecords(context: SyncContext): Promise<void> {
-  const { entries } = context.repository.store.getState();
-  const guestIds = [...entries.values()].filter(isGuestEntry).map((entry) => entry.id);
+  const guestEntries = context.listBacklogEntries().filter(isGuestEntry);
+  const guestIds = guestEntries.map((entry) => entry.id);
   await updateEntriesInBatches(context, guestIds, (entry) =>
     isGuestEntry(entry) ? assignOwner(entry, context.ownerId) : entry,
   );

@@ -50,12 +50,11 @@ export function isMissingFile(photo: Photo): boolean {
 /** Returns `backlog` with the counts of `entries` added, or subtracted when `sign` is -1. */
 export function addToBacklog(
   backlog: Backlog,
-  entries: Iterable<StoredEntry | null | undefined>,
+  entries: readonly StoredEntry[],
   sign: 1 | -1 = 1,
 ): Backlog {
   const total = { ...backlog };
   for (const entry of entries) {
-    if (!entry) continue;
     if (hasUnacknowledgedRecord(entry)) total.pendingScarfCount += sign;
     if (isUnsyncedEntry(entry)) total.unsyncedScarfCount += sign;
     for (const photo of entry.photos) {

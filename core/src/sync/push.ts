@@ -18,9 +18,7 @@ const MAX_DOCUMENTS_PER_BATCH = 26;
 
 /** Pushes in batches, and returns the ids of the scarves that must be retried one at a time. */
 export async function pushPendingRecords(context: SyncContext): Promise<string[]> {
-  const entries = getPendingEntries(context, [
-    ...context.repository.store.getState().entries.keys(),
-  ]);
+  const entries = listPendingEntries(context);
   // A scarf that was refused before would make the server refuse its whole batch again.
   const previouslyRefusedEntries = entries.filter(hasRefusedRecord);
   const batches = splitByDocumentCount(entries.filter((entry) => !hasRefusedRecord(entry)));
@@ -44,12 +42,14 @@ export async function retryRefusedScarves(
   context: SyncContext,
   refusedIds: readonly string[],
 ): Promise<SyncFailure | null> {
+  if (refusedIds.length === 0) return null;
   const ids = new Set(refusedIds.flatMap((id) => [id, deriveRecoveryId(id)]));
-  const pendingIds = getPendingEntries(context, [...ids]).map((entry) => entry.id);
+  const listRefusedEntries = (): ScarfEntry[] =>
+    listPendingEntries(context).filter((entry) => ids.has(entry.id));
   // The server also refuses an outdated copy in memory, of a scarf that another tab has pushed since.
-  await context.repository.reloadEntries(pendingIds);
+  await context.repository.reloadEntries(listRefusedEntries().map((entry) => entry.id));
   let failure: SyncFailure | null = null;
-  for (const entry of getPendingEntries(context, pendingIds)) {
+  for (const entry of listRefusedEntries()) {
     if (await pushEntries(context, [entry])) continue;
     failure = 'refused';
     // The cause may be a tombstone older than the cursor, so the next pull reads everything once.
@@ -63,10 +63,9 @@ export async function retryRefusedScarves(
   return failure;
 }
 
-function getPendingEntries(context: SyncContext, ids: readonly string[]): ScarfEntry[] {
-  const { entries } = context.repository.store.getState();
-  return ids
-    .map((id) => entries.get(id))
+function listPendingEntries(context: SyncContext): ScarfEntry[] {
+  return context
+    .listBacklogEntries()
     .filter(hasScarf)
     .filter((entry) => entry.scarf.ownerId === context.ownerId && hasUnacknowledgedRecord(entry));
 }

@@ -56,9 +56,12 @@ export async function runTransfers(
 }
 
 /** Covers come first, because they are what the collection shows. */
-function listTargets({ repository, ownerId }: SyncContext, plan: TransferPlan): TransferTarget[] {
+function listTargets(
+  { listBacklogEntries, ownerId }: SyncContext,
+  plan: TransferPlan,
+): TransferTarget[] {
   const targets: TransferTarget[] = [];
-  for (const { id: scarfId, scarf, photos } of repository.store.getState().entries.values()) {
+  for (const { id: scarfId, scarf, photos } of listBacklogEntries()) {
     if (scarf?.ownerId !== ownerId) continue;
     for (const photo of photos) {
       if (plan.needsTransfer(photo)) targets.push({ ownerId, scarfId, photoId: photo.id, photo });

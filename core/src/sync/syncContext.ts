@@ -7,10 +7,13 @@ import {
   type Session,
 } from '../account/accountStorage';
 import type { Backend } from '../backend/backend';
+import type { StoredEntry } from '../scarf/schema';
 
 export interface SessionContext extends AccountContext {
   backend: Backend;
   session: Session;
+  /** Lists the entries that have something to push, upload, download or delete. */
+  listBacklogEntries: () => StoredEntry[];
 }
 
 /** What a sync step may use. Once the session has ended, every write rejects, which aborts the step. */

@@ -4,8 +4,8 @@ import { SyncError, type SyncFailure } from './syncActivity';
 import type { SyncContext } from './syncContext';
 import { getMediaKey } from '../backend/mediaKeys';
 
-// Each photo has two files. A batch shares one signing request, and is held in memory.
-const PHOTOS_PER_BATCH = 13;
+// A batch shares one signing request, and its files are held in memory together.
+const PHOTOS_PER_BATCH = 25;
 
 interface MediaFile {
   key: string;

@@ -91,7 +91,7 @@ class TestDevice {
   /** Enters the emailed code, without waiting for the first sync. */
   async enterCode(email = EMAIL) {
     await this.signInState.requestCode(email);
-    await this.signInState.verifyCode(this.services.server.getLatestCode(email));
+    await this.signInState.verifyCode(await this.services.server.getLatestCode(email));
   }
 
   async signIn(email = EMAIL) {

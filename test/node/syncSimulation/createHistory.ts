@@ -10,11 +10,23 @@ function hasPhotoPrecedence(left, right) {
   return isRemoved === (right.deletedAt !== null) ? isNewerVersion(left, right) : isRemoved;
 }
 
+function isDowngrade(previousEntry, entry) {
+  if (!previousEntry?.scarf) return false;
+  return (
+    isNewerVersion(previousEntry.scarf, entry.scarf) ||
+    previousEntry.photos.some((previousPhoto) => {
+      const photo = entry.photos.find(({ id }) => id === previousPhoto.id);
+      return !photo || hasPhotoPrecedence(previousPhoto, photo);
+    })
+  );
+}
+
 /** Records the winning version of every record that any device has ever written to its storage. */
 export function createHistory() {
   const scarves = new Map();
   const photos = new Map();
   const newestVersions = new Map();
+  const downgradedEntries = [];
   const acceptedPhotoIds = new Set();
 
   function recordVersion(winners, record, hasPrecedence) {
@@ -38,12 +50,21 @@ export function createHistory() {
     newestVersions,
     /** The photos that have reached the server in any version. */
     acceptedPhotoIds,
+    /** The writes that replaced a record with one of lower precedence. */
+    downgradedEntries,
     listPhotos: (scarfId) => [...photos.values()].filter((photo) => photo.scarfId === scarfId),
     observeStorage(storage) {
       const { setItems } = storage;
+      const storedEntries = new Map();
       storage.setItems = (items) => {
-        const entryItems = items.filter((item) => item.key.startsWith('scarf:'));
-        entryItems.forEach((item) => recordEntry(JSON.parse(item.value).data));
+        for (const { key, value } of items.filter((item) => item.key.startsWith('scarf:'))) {
+          const entry = JSON.parse(value).data;
+          recordEntry(entry);
+          if (isDowngrade(storedEntries.get(key), entry) && storage.values.has(key)) {
+            downgradedEntries.push(entry);
+          }
+          storedEntries.set(key, entry);
+        }
         return setItems(items);
       };
     },
