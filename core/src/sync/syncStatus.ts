@@ -21,7 +21,7 @@ const OFFLINE_STATUS: SyncStatus = {
 const FAILURE_STATUSES: Record<SyncFailure, SyncStatus> = {
   offline: OFFLINE_STATUS,
   refused: OFFLINE_STATUS,
-  'storage-failed': { text: 'Storage is full', tone: 'attention' },
+  'storage-failed': { text: 'Check storage', tone: 'attention' },
   'update-required': { text: 'Update to sync', tone: 'attention' },
   'invalid-document': { text: 'Not all synced', tone: 'attention' },
   'transfer-failed': { text: 'Photos waiting', tone: 'attention' },

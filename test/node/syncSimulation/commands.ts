@@ -7,7 +7,7 @@ function selectItem(items, index) {
   return items[index % items.length];
 }
 
-/** Returns a command that applies `changeScarf` to one of the device's scarves, if it has any. */
+/** Returns a command that applies `changeScarf` to one of the device's scarves. */
 function createScarfCommand(changeScarf) {
   return async ({ device, index }) => {
     const entry = selectItem(device.entries.filter(hasScarf), index);
