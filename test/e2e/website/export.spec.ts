@@ -11,9 +11,10 @@ async function openExport({ page, signIn }, scarves) {
   const printedTitles = [];
   await signIn({ scarves, isPremium: true });
   await page.exposeFunction('recordPrint', (title) => printedTitles.push(title));
-  await page.evaluate(() =>
-    addEventListener('beforeprint', () => window.recordPrint(document.title)),
-  );
+  // page.pdf() takes the place of the print dialog, and Chromium refuses it while that dialog is open.
+  await page.evaluate(() => {
+    window.print = () => window.recordPrint(document.title);
+  });
   await clickLink(page, 'Export');
   return printedTitles;
 }

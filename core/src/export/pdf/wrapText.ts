@@ -11,8 +11,21 @@ const WIDTH_BY_PATTERN: readonly [RegExp, number][] = [
 ];
 const FALLBACK_WIDTH = 1.4;
 
+const widthByCharacter = new Map<string, number>();
+
 function getCharacterWidth(character: string): number {
-  return WIDTH_BY_PATTERN.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH;
+  let width = widthByCharacter.get(character);
+  if (width === undefined) {
+    width = WIDTH_BY_PATTERN.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH;
+    widthByCharacter.set(character, width);
+  }
+  return width;
+}
+
+function getTextWidth(text: string): number {
+  let width = 0;
+  for (const character of text) width += getCharacterWidth(character);
+  return width;
 }
 
 /**
@@ -30,21 +43,17 @@ export function wrapText(text: string, maxWidth: number): string[] {
     lineWidth = 0;
   }
 
-  for (const token of text.match(/[^ \n]+|[ \n]/g) ?? []) {
-    const glyphs = [...token].map((character) => ({
-      character,
-      width: getCharacterWidth(character),
-    }));
-    const isWord = token !== ' ' && token !== '\n';
-    const tokenWidth = glyphs.reduce((total, { width }) => total + width, 0);
-    if (isWord && line !== '' && lineWidth + tokenWidth > maxWidth) endLine();
-    for (const { character, width } of glyphs) {
-      if (isWord && lineWidth + width > maxWidth) endLine();
-      line += character;
-      lineWidth += width;
-    }
+  function appendToken(token: string): void {
+    const width = getTextWidth(token);
+    if (width > maxWidth && [...token].length > 1) return [...token].forEach(appendToken);
+    // White space hangs over the end of a line.
+    if (lineWidth + width > maxWidth && token !== ' ' && token !== '\n') endLine();
+    line += token;
+    lineWidth += width;
     if (token === '\n') endLine();
   }
+
+  text.match(/[^ \n]+|[ \n]/g)?.forEach(appendToken);
   if (line !== '') endLine();
   return lines;
 }

@@ -3,7 +3,7 @@ import {
   EMPTY_STATISTICS_TEXT,
   STATISTICS_TEASER_TEXT,
 } from '@silkfold/core/collection/statisticsText';
-import { downloadOutline, statsChartOutline } from 'ionicons/icons';
+import { statsChartOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
 import { AcquisitionsCard } from './AcquisitionsCard';
@@ -12,20 +12,14 @@ import styles from './StatisticsPage.module.css';
 import { StatusCard } from './StatusCard';
 import { TeaserIllustration } from './TeaserIllustration';
 import { TotalCards } from './TotalCards';
-import { ButtonLink } from '../../components/Button';
 import { NoScarvesState } from '../../components/NoScarvesState';
 import { Page } from '../../components/Page';
 import { PremiumGate } from '../../components/PremiumGate';
 import { useQueryStore } from '../../hooks/useStores';
 
 export function StatisticsPage(): ReactElement {
-  const exportLink = (
-    <ButtonLink to="/export" variant="secondary" icon={downloadOutline}>
-      Export
-    </ButtonLink>
-  );
   return (
-    <Page title="Statistics" actions={exportLink}>
+    <Page title="Statistics">
       <PremiumGate {...STATISTICS_TEASER_TEXT} illustration={<TeaserIllustration />}>
         <Dashboard />
       </PremiumGate>
