@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type FullConfig } from '@playwright/test';
 
 import { LOOPBACK_HOST, OFFLINE_ENVIRONMENT } from './dev/backend/config';
 import { PHONE_CONTEXT_OPTIONS } from './test/e2e/phone/preview';
@@ -15,11 +15,15 @@ if (usesBuilds) {
   process.env.SILKFOLD_PREVIEW_URL ??= `http://${LOOPBACK_HOST}:${PREVIEW_TEST_PORT}/?backend=${backendName}`;
 }
 
-function createWebServer(buildCommand: string, previewArguments: string, port: number) {
+function createWebServer(
+  buildCommand: string,
+  previewArguments: string,
+  port: number,
+): NonNullable<FullConfig['webServer']> {
   return {
     command: `${buildCommand} && vite preview ${previewArguments} --host ${LOOPBACK_HOST} --port ${port} --strictPort`,
     url: `http://${LOOPBACK_HOST}:${port}`,
-    env: OFFLINE_ENVIRONMENT,
+    env: { ...OFFLINE_ENVIRONMENT, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     timeout: 600_000,
   };
 }

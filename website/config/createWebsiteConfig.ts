@@ -14,7 +14,21 @@ export function createWebsiteConfig(backendOrigins: readonly string[]): UserConf
       createDesignTokensPlugin(),
       createContentSecurityPolicyPlugin(backendOrigins),
     ],
-    // The policy allows no font in a data URI.
-    build: { assetsInlineLimit: 0 },
+    build: {
+      // The policy allows no font in a data URI.
+      assetsInlineLimit: 0,
+      sourcemap: 'hidden',
+      rolldownOptions: {
+        output: {
+          // Libraries change less often than the app, so their chunk stays cached across releases.
+          codeSplitting: {
+            groups: [
+              { name: 'libraries', tags: ['$initial'], test: /node_modules.+js$/ },
+              { name: 'app', tags: ['$initial'] },
+            ],
+          },
+        },
+      },
+    },
   };
 }

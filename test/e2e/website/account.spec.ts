@@ -6,7 +6,6 @@ import {
   chooseAccountMenuItem,
   clickButton,
   clickLink,
-  getCard,
   getPageHeading,
   readImageWidths,
   submitSignInForm,

@@ -23,6 +23,7 @@
   color: var(--color-text-secondary);
   font: var(--type-body);
   line-height: 1.5;
+  text-wrap-style: pretty;
 }
 
 .actions {

@@ -1,13 +1,12 @@
 .menu {
-  z-index: 20;
-  min-width: 11rem;
+  margin: auto;
+  color: var(--color-text);
+  min-width: 9.5rem;
   max-width: min(20rem, 100vw - 24px);
-  max-height: var(--radix-dropdown-menu-content-available-height);
+  max-height: calc(100dvh - 80px);
   padding: 6px;
-  overflow-y: auto;
   border: 1px solid var(--color-border);
   border-radius: var(--radius-button);
-  outline: none;
   background: var(--color-surface);
   box-shadow: 0 12px 32px rgb(30 20 10 / 16%);
 }
@@ -21,16 +20,12 @@
   border-radius: 10px;
   outline-offset: -2px;
   font: var(--type-body-medium);
-  cursor: pointer;
-  user-select: none;
+  width: 100%;
 }
 
-.item[data-highlighted] {
+.item:hover,
+.item:focus-visible {
   background: var(--color-muted);
-}
-
-.item:hover {
-  outline: none;
 }
 
 .icon {
@@ -39,6 +34,18 @@
 
 .separator {
   height: 1px;
+  border: 0;
   margin: 6px -6px;
   background: var(--color-border);
+}
+
+/* A browser without anchor positioning centres the menu in the window. */
+@supports (position-area: bottom) {
+  .menu {
+    position-area: bottom span-left;
+    position-try-fallbacks:
+      flip-block,
+      flip-block flip-inline;
+    margin: 14px 0;
+  }
 }

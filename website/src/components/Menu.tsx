@@ -1,31 +1,57 @@
-import { DropdownMenu } from 'radix-ui';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  cloneElement,
+  useId,
+  type ComponentProps,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { Icon } from './Icon';
 import styles from './Menu.module.css';
 
 interface MenuProps {
-  /** A button. */
-  trigger: ReactElement;
+  trigger: ReactElement<ComponentProps<'button'>>;
   children: ReactNode;
 }
 
+/** A popover: the browser positions it, dismisses it and returns the focus to `trigger`. */
 export function Menu({ trigger, children }: MenuProps): ReactElement {
+  const triggerId = useId();
+  const menuId = useId();
   return (
-    // A modal menu injects a style element, which the Content-Security-Policy refuses.
-    <DropdownMenu.Root modal={false}>
-      <DropdownMenu.Trigger asChild>{trigger}</DropdownMenu.Trigger>
-      <DropdownMenu.Content
-        loop
-        align="end"
-        sideOffset={8}
-        collisionPadding={12}
+    <>
+      {cloneElement(trigger, { id: triggerId, popoverTarget: menuId, 'aria-haspopup': 'menu' })}
+      <div
+        id={menuId}
+        popover="auto"
+        role="menu"
+        aria-labelledby={triggerId}
         className={styles.menu}
+        onToggle={({ currentTarget, newState }) => {
+          if (newState === 'open') listItems(currentTarget)[0]?.focus();
+        }}
+        onKeyDown={handleKeyDown}
+        onClickCapture={({ currentTarget }) => currentTarget.hidePopover()}
       >
         {children}
-      </DropdownMenu.Content>
-    </DropdownMenu.Root>
+      </div>
+    </>
   );
+}
+
+function listItems(menu: HTMLElement): HTMLElement[] {
+  return [...menu.querySelectorAll<HTMLElement>('[role=menuitem]')];
+}
+
+function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
+  const items = listItems(event.currentTarget);
+  const index = items.findIndex((item) => item === event.target);
+  const targetIndex = { ArrowDown: index + 1, ArrowUp: index - 1, Home: 0, End: -1 }[event.key];
+  if (event.key === 'Tab') event.currentTarget.hidePopover();
+  if (targetIndex === undefined) return;
+  event.preventDefault();
+  items.at(targetIndex % items.length)?.focus();
 }
 
 interface MenuItemProps {
@@ -36,13 +62,13 @@ interface MenuItemProps {
 
 export function MenuItem({ icon, onSelect, children }: MenuItemProps): ReactElement {
   return (
-    <DropdownMenu.Item className={styles.item} onSelect={onSelect}>
+    <button type="button" role="menuitem" className={styles.item} onClick={onSelect}>
       {icon && <Icon icon={icon} className={styles.icon} />}
       {children}
-    </DropdownMenu.Item>
+    </button>
   );
 }
 
 export function MenuSeparator(): ReactElement {
-  return <DropdownMenu.Separator className={styles.separator} />;
+  return <hr className={styles.separator} />;
 }

@@ -12,6 +12,8 @@
   }
 
   .modal::backdrop {
+    overflow: hidden;
+    overscroll-behavior: contain;
     background: rgb(20 14 8 / 55%);
     animation: fade-in var(--duration-short) ease-out;
   }

@@ -4,15 +4,17 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from './Dialog';
 import { Notice } from './Notice';
 import { useAccountAction } from '../hooks/useAccountAction';
-import { useAccountStore, useSyncStore } from '../hooks/useStores';
+import { useAccountStore, useServices, useSyncStore } from '../hooks/useStores';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { photoLoader } = useServices();
   const signOut = useAccountStore((state) => state.signOut);
   const unsyncedWarning = useSyncStore((state) => getUnsyncedWarning(state.unsyncedScarfCount));
   const { isBusy, errorText, runAction } = useAccountAction();
 
   async function signOutAndReload(): Promise<void> {
     await signOut();
+    await photoLoader.clearCache();
     // Loading the page again drops the collection from memory, and the search text from the URL.
     window.location.replace('/');
   }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const KEY_CONSUMER_SELECTOR = 'input:not([type=checkbox]), textarea, select, dialog, [role=menu]';
+const FIELD_SELECTOR = 'input:not([type=checkbox]), textarea, select';
+const OVERLAY_SELECTOR = 'dialog[open], :popover-open';
 
 /**
  * Handles page-level keys, named by `KeyboardEvent.key` with a `Mod+` prefix for Control or Command.
@@ -8,8 +9,8 @@ const KEY_CONSUMER_SELECTOR = 'input:not([type=checkbox]), textarea, select, dia
  */
 export function useShortcuts(handlerByKey: Readonly<Record<string, () => void>>): void {
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (event.defaultPrevented || event.altKey) return;
-    if (event.target instanceof Element && event.target.closest(KEY_CONSUMER_SELECTOR)) return;
+    if (event.defaultPrevented || event.altKey || document.querySelector(OVERLAY_SELECTOR)) return;
+    if (event.target instanceof Element && event.target.closest(FIELD_SELECTOR)) return;
     const handler = handlerByKey[event.ctrlKey || event.metaKey ? `Mod+${event.key}` : event.key];
     if (!handler) return;
     event.preventDefault();

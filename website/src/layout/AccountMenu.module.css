@@ -7,7 +7,7 @@
 }
 
 .trigger:hover,
-.trigger[aria-expanded='true'] {
+.trigger:has(+ :popover-open) {
   background: var(--color-muted);
 }
 

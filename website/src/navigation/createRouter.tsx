@@ -16,7 +16,8 @@ function createLazyRoute(
   pageName: keyof typeof PAGE_LOADERS,
   loader?: RouteObject['loader'],
 ): RouteObject {
-  return { path, loader, lazy: { Component: PAGE_LOADERS[pageName] } };
+  // The object form of `lazy` renders nothing after a failed import, instead of the errorElement.
+  return { path, loader, lazy: async () => ({ Component: await PAGE_LOADERS[pageName]() }) };
 }
 
 /** Puts `children` below the header, which stays when one of them fails. */

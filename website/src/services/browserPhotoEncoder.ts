@@ -1,10 +1,5 @@
-import type { PhotoEncoder } from '@silkfold/core/editor/importPhoto';
-import {
-  fitImageSize,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_EDGE_PX,
-  THUMBNAIL_MAX_EDGE_PX,
-} from '@silkfold/core/scarf/photos';
+import { encodePhotoVariants, type PhotoEncoder } from '@silkfold/core/editor/importPhoto';
+import { PHOTO_JPEG_QUALITY } from '@silkfold/core/scarf/photos';
 
 import { encodeJpeg } from './encodeJpeg';
 
@@ -13,15 +8,7 @@ export const browserPhotoEncoder: PhotoEncoder = {
   async encodePhoto(objectUrl) {
     const bitmap = await decodeImage(objectUrl).catch(() => null);
     if (bitmap === null) return null;
-    try {
-      return {
-        ...fitImageSize(bitmap, PHOTO_MAX_EDGE_PX),
-        bytes: await encodeBytes(bitmap, PHOTO_MAX_EDGE_PX),
-        thumbnailBytes: await encodeBytes(bitmap, THUMBNAIL_MAX_EDGE_PX),
-      };
-    } finally {
-      bitmap.close();
-    }
+    return encodePhotoVariants(bitmap, encodeBytes).finally(() => bitmap.close());
   },
   releaseSource: async (objectUrl) => URL.revokeObjectURL(objectUrl),
 };

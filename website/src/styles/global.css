@@ -29,11 +29,6 @@
     -webkit-tap-highlight-color: transparent;
   }
 
-  html:has(dialog:modal) {
-    overflow: hidden;
-    scrollbar-gutter: stable;
-  }
-
   body,
   [data-theme] {
     color: var(--color-text);
@@ -81,6 +76,10 @@
   img,
   svg {
     display: block;
+  }
+
+  p {
+    text-wrap-style: pretty;
   }
 
   strong {

@@ -8,10 +8,6 @@
   font: 500 clamp(1.875rem, 3.1vw, 3rem) / 1.14 var(--font-serif);
 }
 
-.name[data-long='true'] {
-  font: var(--type-title);
-}
-
 .designer {
   margin-top: 6px;
   color: var(--color-text-secondary);

@@ -9,11 +9,10 @@ import styles from './ScarfDescription.module.css';
 import { Button, ButtonLink } from '../../components/Button';
 import { DeleteScarvesDialog } from '../../components/DeleteScarvesDialog';
 import { FactList } from '../../components/FactList';
+import { ScarfHeading } from '../../components/ScarfHeading';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useQueryPath } from '../../hooks/useQueryPath';
 import { useServices, useSyncStore } from '../../hooks/useStores';
-
-const LONG_NAME_LENGTH = 48;
 
 export function ScarfDescription({ entry }: { entry: ScarfEntry }): ReactElement {
   const { scarf } = entry;
@@ -25,9 +24,7 @@ export function ScarfDescription({ entry }: { entry: ScarfEntry }): ReactElement
     <div className={styles.description}>
       <StatusBadge status={scarf.status} />
       <div>
-        <h1 data-long={scarf.designName.length > LONG_NAME_LENGTH} className={styles.name}>
-          {scarf.designName}
-        </h1>
+        <ScarfHeading designName={scarf.designName} className={styles.name} />
         {scarf.designer && <p className={styles.designer}>{scarf.designer}</p>}
       </div>
       {scarf.notes && (

@@ -8,7 +8,7 @@
 }
 
 html:has(.dialog) {
-  scrollbar-gutter: auto;
+  overflow: hidden;
 }
 
 .viewport {

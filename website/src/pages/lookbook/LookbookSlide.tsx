@@ -11,6 +11,7 @@ import styles from './LookbookSlide.module.css';
 import { useSwipe } from './useSwipe';
 import { ButtonLink, IconButton } from '../../components/Button';
 import { DocumentTitle } from '../../components/Page';
+import { ScarfHeading } from '../../components/ScarfHeading';
 import { ScarfImage } from '../../components/ScarfImage';
 import { formatPosition, StepButton } from '../../components/StepButton';
 import { useQueryPath } from '../../hooks/useQueryPath';
@@ -46,7 +47,7 @@ export function LookbookSlide({ entry }: { entry: ScarfEntry }): ReactElement {
         <ScarfImage scarfId={id} photo={photo} variant="full" className={styles.image} />
         <div role="group" aria-label="Story" tabIndex={0} className={styles.text}>
           {attribution && <p className={clsx('overline', styles.attribution)}>{attribution}</p>}
-          <h1 className={styles.name}>{designName}</h1>
+          <ScarfHeading designName={designName} className={styles.name} />
           {notes && (
             <p dir="auto" className={styles.story}>
               {notes}
