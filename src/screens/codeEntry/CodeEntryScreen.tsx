@@ -125,9 +125,9 @@ function CodeMessage({ text, isError }: { text: string | null; isError: boolean 
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  introduction: { alignItems: 'center', gap: 10, paddingVertical: SPACING.md },
   instructions: { maxWidth: '100%' },
   feedback: { alignItems: 'center' },
   // The reserved line keeps the actions still when a message appears.
-  message: { minHeight: 20, maxWidth: 288, marginBottom: SPACING.sm },
+  message: { minHeight: 20, maxWidth: 340, marginBottom: SPACING.sm },
 });
