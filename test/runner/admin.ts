@@ -4,9 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { BACKEND_ADDRESS } from './testBackend';
 import { createAdminApp } from '../../dev/backend/adminApp';
-import { DEV_SIGN_IN_HASH_KEY } from '../../dev/backend/config';
 import { setPremium } from '../../functions/src/operator/setPremium';
-import { getSignInStateReference } from '../../functions/src/signIn/signInState';
 
 let adminApp = null;
 
@@ -33,10 +31,4 @@ export async function closeAdminApp() {
 export function grantPremium(email) {
   const context = { firestore: getAdminFirestore(), time: Date.now() };
   return setPremium(context, { email, isPremium: true, validUntil: null });
-}
-
-/** Lets `email` request another code at once. */
-export async function clearResendInterval(email) {
-  const context = { firestore: getAdminFirestore(), hashKey: DEV_SIGN_IN_HASH_KEY };
-  await getSignInStateReference(context, email).set({ sendTimes: [] }, { merge: true });
 }

@@ -1,5 +1,5 @@
 import { COLORS } from '@silkfold/core/theme/tokens';
-import { escapeUTF8 } from 'entities';
+import { escapeHtml } from '@silkfold/core/utils/escapeHtml';
 
 import type { InboxMessage } from './createInbox';
 
@@ -37,7 +37,7 @@ ${items || '<p>Nothing yet. Choose Send code in the app or on the website.</p>'}
 
 function renderMessage({ to, subject, html }: InboxMessage, index: number): string {
   return `<details ${index === 0 ? 'open' : ''}>
-  <summary><strong>${escapeUTF8(subject)}</strong> · ${escapeUTF8(to)}</summary>
-  <iframe sandbox loading="lazy" title="Message" srcdoc="${escapeUTF8(html)}"></iframe>
+  <summary><strong>${escapeHtml(subject)}</strong> · ${escapeHtml(to)}</summary>
+  <iframe sandbox loading="lazy" title="Message" srcdoc="${escapeHtml(html)}"></iframe>
 </details>`;
 }
