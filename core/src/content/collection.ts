@@ -41,7 +41,7 @@ export function getNoResultsText(lockedCount: number): TitledText {
     };
   }
   return {
-    title: 'No matches in your first ten',
+    title: 'No matches in your first\u00a0ten',
     message: `${formatScarfCount(lockedCount)} further on in your collection ${lockedCount === 1 ? 'matches' : 'match'}.`,
   };
 }
