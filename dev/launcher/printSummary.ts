@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from '../backend/config';
+import { LOOPBACK_HOST, PROJECT_DIRECTORY } from '../backend/config';
 import type { RunningEmulators } from '../backend/emulators/startEmulators';
 import { DEV_PORTS, METRO_PORT, WEBSITE_PORT } from '../backend/ports';
 import { TEST_ACCOUNTS } from '../backend/seedTestAccounts';
@@ -11,7 +11,8 @@ export function printClientSummary(host: string): void {
   printSection('Silkfold', {
     'App in a browser': `http://${host}:${METRO_PORT}`,
     'App in Expo Go': `exp://${host}:${METRO_PORT}`,
-    Website: `http://${host}:${WEBSITE_PORT}`,
+    // The website needs a secure context, which plain HTTP is only on loopback.
+    Website: `http://${LOOPBACK_HOST}:${WEBSITE_PORT}`,
   });
 }
 
