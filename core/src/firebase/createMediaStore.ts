@@ -59,6 +59,7 @@ export function createMediaStore({ createSignedUrls, deleteMedia }: MediaFunctio
     put: (key, bytes) =>
       runTransfer({ method: 'PUT', key, byteLength: bytes.byteLength }, async (url, signal) => {
         const headers = { 'Content-Type': 'image/jpeg' };
+        // fetch takes no view of a SharedArrayBuffer, which the type of `bytes` allows.
         const body = new Uint8Array(bytes);
         assertSuccess(await fetch(url, { method: 'PUT', headers, body, signal }));
       }),
