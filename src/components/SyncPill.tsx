@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSyncStatus, type SyncStatus } from '@silkfold/core/sync/syncStatus';
-import { RADII, SIZES, SPACING, type ColorName } from '@silkfold/core/theme/tokens';
+import { RADII, SIZES, SPACING, TYPE_SCALE, type ColorName } from '@silkfold/core/theme/tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -15,6 +15,7 @@ import { useAccountStore, useSyncStore } from '../hooks/useStores';
 import { MAX_FONT_SCALE } from '../theme/typography';
 
 const MIN_SLOT_WIDTH = 110;
+const NARROW_WINDOW_WIDTH = 340;
 
 const APPEARANCE_BY_TONE: Record<
   SyncStatus['tone'],
@@ -36,7 +37,7 @@ const APPEARANCE_BY_TONE: Record<
 export function SyncPill(): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { locale } = useServices().region;
   const time = useCurrentTime();
   const account = useAccountStore((state) => state);
@@ -57,7 +58,11 @@ export function SyncPill(): ReactNode {
         onPress={() => navigation.navigate('Tabs', { screen: 'Account' })}
       >
         <Icon name={icon} size={15} color={iconColor ?? color} />
-        <Text variant="label" color={color} style={styles.text}>
+        <Text
+          variant="label"
+          color={color}
+          style={[styles.text, width <= NARROW_WINDOW_WIDTH && styles.narrowText]}
+        >
           {status.text}
         </Text>
       </Touchable>
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 5,
     maxWidth: '100%',
     minHeight: 30,
     paddingLeft: SPACING.sm,
@@ -92,4 +97,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  narrowText: { fontSize: TYPE_SCALE.badge.fontSize },
 });

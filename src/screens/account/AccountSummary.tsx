@@ -20,7 +20,15 @@ export function AccountSummary({ email }: { email: string }): ReactNode {
         </Text>
       </View>
       <View accessible style={layoutStyles.fill}>
-        <Text variant="bodyStrong">{email}</Text>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          {email}
+        </Text>
         <Text variant="small" color="textSecondary">
           {isPremium ? 'Premium' : 'Free'}
         </Text>
