@@ -1,5 +1,9 @@
 import { countRequests, createSyncedDevices, recordRequests } from './testDevice';
 
+function getUploadStates(device, scarfId) {
+  return device.getPhotos(scarfId).map((photo) => photo.uploadState);
+}
+
 test('writes the document once, before the bytes', async () => {
   const { deviceA, scarfId } = await createSyncedDevices();
   await deviceA.addPhoto(scarfId);
