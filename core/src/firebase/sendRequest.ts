@@ -1,6 +1,7 @@
+import { FirebaseError } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
 
-import { getErrorCode, toBackendError } from './toBackendError';
+import { toBackendError } from './toBackendError';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -42,10 +43,14 @@ export function sendAuthenticatedRequest<Result>(
     try {
       return await send();
     } catch (error) {
-      if (user === null || !TOKEN_REJECTION_CODES.includes(getErrorCode(error))) throw error;
+      if (user === null || !isTokenRejection(error)) throw error;
       // The SDK judges expiry by the device clock, which may have been set back.
       await user.getIdToken(true);
       return send();
     }
   }, timeoutMs);
+}
+
+function isTokenRejection(error: unknown): boolean {
+  return error instanceof FirebaseError && TOKEN_REJECTION_CODES.includes(error.code);
 }

@@ -1,9 +1,9 @@
+import { FirebaseError } from 'firebase/app';
 import * as v from 'valibot';
 
 import { BackendError, type BackendErrorReason } from '../backend/BackendError';
 import { REFUSAL_REASONS } from '../backend/callables';
 
-const firebaseErrorSchema = v.object({ code: v.string() });
 const refusalSchema = v.object({
   details: v.object({ reason: v.picklist(REFUSAL_REASONS), retryAfterMs: v.optional(v.number()) }),
 });
@@ -26,10 +26,6 @@ export function toBackendError(cause: unknown): BackendError {
     const { reason, retryAfterMs } = cause.details;
     return new BackendError(reason, { retryAfterMs, cause });
   }
-  return new BackendError(REASONS_BY_CODE[getErrorCode(cause)] ?? 'unreachable', { cause });
-}
-
-/** `instanceof FirebaseError` fails on a phone, where Metro bundles that class as both CommonJS and ESM. */
-export function getErrorCode(error: unknown): string {
-  return v.is(firebaseErrorSchema, error) ? error.code : 'unknown';
+  const reason = cause instanceof FirebaseError ? REASONS_BY_CODE[cause.code] : undefined;
+  return new BackendError(reason ?? 'unreachable', { cause });
 }
