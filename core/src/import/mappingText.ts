@@ -54,8 +54,8 @@ export function formatExcerpts(values: readonly string[]): string {
     .map((value) =>
       value.length > MAX_EXCERPT_LENGTH ? `${value.slice(0, MAX_EXCERPT_LENGTH)}…` : value,
     )
-    .join(' · ')
-    .replace(/\s+/g, ' ');
+    .map((excerpt) => excerpt.replace(/\s+/g, ' '))
+    .join('\u00a0· ');
 }
 
 export function formatSamples({ values }: CsvColumn): string {

@@ -53,16 +53,17 @@ export const DISCARD_NAMES_TEXT = {
   cancelLabel: 'Stay',
 };
 
-function joinValues(fields: readonly Pick<DisplayField, 'value'>[]): string {
+function joinValues(fields: readonly DisplayField[]): string {
   return formatExcerpts(fields.map((field) => field.value).filter((value) => value !== null));
 }
 
-export function describeDesign({ fields }: ImportRow): string {
-  return joinValues([{ value: fields.designer }, ...getDesignFields(fields)]);
-}
-
-export function describeAcquisition({ fields }: ImportRow, locale: string): string {
-  return joinValues(getAcquisitionFields(fields, locale));
+/** Returns a line each for the designer, the design and the acquisition, where the row has them. */
+export function describeFields({ fields }: ImportRow, locale: string): string[] {
+  return [
+    fields.designer ?? '',
+    joinValues(getDesignFields(fields)),
+    joinValues(getAcquisitionFields(fields, locale)),
+  ].filter(Boolean);
 }
 
 /** Quotes the row as the file has it, so that the user can recognise a row without a name. */

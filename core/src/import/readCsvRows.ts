@@ -4,12 +4,14 @@ import { CsvFileError } from './CsvFileError';
 import { countKnownHeaders } from './headers';
 import type { ReadableFile } from './readableFile';
 import { removeFormulaGuard } from '../export/formulaGuard';
+import { yieldToEventLoop } from '../utils/batches';
 
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_ROW_COUNT = 20_000;
 /** The header is looked for in this many non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f]/g;
+const CHUNK_LENGTH = 128 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 export interface CsvRow {
@@ -26,23 +28,40 @@ export async function readCsvRows(file: ReadableFile): Promise<CsvRow[]> {
   const text = decodeText(await file.readBytes(0, file.byteLength))
     .replace(CONTROL_CHARACTER_PATTERN, '')
     .replace(/\r\n?/g, '\n');
+  return parseRows(text);
+}
+
+function parseRows(text: string): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: detectDelimiter(text),
-    newline: '\n',
-    // Fast mode splits the whole text before the row limit can end the parse.
-    fastMode: false,
-    step({ data, errors: [error] }) {
+
+  async function addChunk({ data, errors }: Papa.ParseResult<string[]>): Promise<void> {
+    // An error beyond `data` is in a row that the chunk cut short, which the next chunk parses again.
+    const error = errors.find(({ row = 0 }) => row < data.length);
+    // After a stray quote, the following rows would merge into one cell.
+    if (error)
+      throw new CsvFileError('invalid-quotes', error.message, rowNumber + (error.row ?? 0) + 1);
+    for (const rawCells of data) {
       rowNumber += 1;
-      // After a stray quote, the following rows would merge into one cell.
-      if (error) throw new CsvFileError('invalid-quotes', error.message, rowNumber);
-      const cells = data.map((cell) => removeFormulaGuard(cell).trim());
+      const cells = rawCells.map((cell) => cell && removeFormulaGuard(cell).trim());
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
-    },
+    }
+    assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+    await yieldToEventLoop();
+  }
+
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter: detectDelimiter(text.slice(0, CHUNK_LENGTH)),
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        addChunk(results).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(rows),
+    });
   });
-  return rows;
 }
 
 export function assertRowCount(rowCount: number): void {
@@ -65,7 +84,6 @@ function detectDelimiter(text: string): string | undefined {
     const { data: rows } = Papa.parse<string[]>(text, {
       delimiter,
       newline: '\n',
-      fastMode: false,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
     const splitRows = rows.filter((cells) => cells.length > 1);

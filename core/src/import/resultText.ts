@@ -55,7 +55,7 @@ export function getResultText({ outcome, importedCount, groups }: ResultStep): T
     case 'failed':
       return {
         title: 'The import couldn’t finish',
-        message: `${importedText} Your collection is safe. Free some space on this device, then carry on.`,
+        message: `${importedText} Your collection is safe. Free some space on this device, then carry on from where it stopped.`,
       };
     case 'undone':
       return { title: 'Import undone', message: 'Your collection is as it was before.' };

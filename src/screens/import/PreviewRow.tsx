@@ -1,8 +1,7 @@
 import { canNameRow, type ImportRow } from '@silkfold/core/import/convertRow';
 import {
-  describeAcquisition,
   describeCells,
-  describeDesign,
+  describeFields,
   describeUnparsedValues,
   ROW_PROBLEM_TEXT,
 } from '@silkfold/core/import/previewText';
@@ -34,9 +33,7 @@ export const PreviewRow = memo(function PreviewRow(props: PreviewRowProps): Reac
 
 function ValidRow({ row, keepsUnparsedValues }: PreviewRowProps): ReactNode {
   const { locale } = useServices().region;
-  const details = [describeDesign(row), describeAcquisition(row, locale)]
-    .filter(Boolean)
-    .join('\n');
+  const details = describeFields(row, locale).join('\n');
   const unparsedText = describeUnparsedValues(row, keepsUnparsedValues);
   return (
     <Card accessible style={styles.card}>

@@ -73,6 +73,23 @@ it('keeps the commas in a single column of names', async () => {
   ]);
 });
 
+it.each([0, 1, 2, 3, 4, 5, 6])(
+  'reads quoted cells across parser chunks at offset %i',
+  async (offset) => {
+    const notes = 'a"\n,é'.repeat(1500);
+    const line = `Rose,"${notes.replaceAll('"', '""')}"\n`;
+
+    const { step } = await openCsv(`${'\n'.repeat(offset)}Name,Notes\n${line.repeat(40)}`);
+
+    expect(step.mapping.table.rows).toEqual(
+      Array.from({ length: 40 }, (_, index) => ({
+        rowNumber: offset + index + 2,
+        cells: ['Rose', notes],
+      })),
+    );
+  },
+);
+
 it('accepts exactly 20,000 rows', async () => {
   const { step } = await openCsv(`Name\n${'Rose\n'.repeat(20_000)}`);
 
@@ -90,6 +107,11 @@ it.each([
   ['an empty file', '', 'That file has no scarves in it'],
   ['a header alone', 'Name,Price\n,\n', 'That file has no scarves in it'],
   ['20,001 rows', `Name\n${'Rose\n'.repeat(20_001)}`, 'That file has over 20,000 rows'],
+  [
+    'a late stray quote',
+    `Name\n${'Rose des Vents\n'.repeat(15_000)}"Paon" bleu\n"Ciel"\n`,
+    'Row 15002 has a stray quotation mark',
+  ],
   ['201 columns', 'a,'.repeat(201), 'That file has over 200 columns'],
   [
     'an unclosed quote',

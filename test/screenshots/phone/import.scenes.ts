@@ -26,8 +26,9 @@ definePhoneScene('import-undone', {}, async (page) => {
   await page.getByRole('radio', { name: 'Needs attention' }).click();
   await captureScene(page, 'import-attention');
   await pressButton(page, 'Name it, row 8');
-  await pressButton(page, 'Save name');
   await captureScene(page, 'import-name-sheet');
+  await pressButton(page, 'Save name');
+  await captureScene(page, 'import-name-error');
   await pressButton(page, 'Skip this row');
   await setDevSwitches(page, { isDiskFull: true });
   await pressButton(page, 'Import 3 scarves');
@@ -48,7 +49,7 @@ definePhoneScene('import-stopped', {}, async (page) => {
   await pressButton(page, 'Back');
   await chooseFile(page, SPREADSHEET_BUTTON, generateCsv(20_000));
   await pressButton(page, 'Preview');
-  await page.getByRole('radio', { name: 'Ready' }).waitFor();
+  await page.getByText('These will be added').waitFor();
   await captureScene(page, 'import-large');
   await pressButton(page, 'Import 20,000 scarves');
   await captureScene(page, 'import-running');

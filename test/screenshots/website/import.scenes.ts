@@ -13,7 +13,7 @@ test('import', async ({ page, signIn }) => {
   // Offline, the rows never reach the dev backend.
   await page.context().setOffline(true);
   await clickButton(page, 'Preview');
-  await page.getByRole('radio', { name: 'Ready' }).waitFor();
+  await page.getByText('These will be added').waitFor();
   await captureWebsiteScene(page, 'import-large');
   await clickButton(page, 'Import 20,000 scarves');
   await captureWebsiteScene(page, 'import-running');

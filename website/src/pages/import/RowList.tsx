@@ -1,9 +1,8 @@
 import { canNameRow, type ImportRow } from '@silkfold/core/import/convertRow';
 import type { RowGroupName } from '@silkfold/core/import/groupRows';
 import {
-  describeAcquisition,
   describeCells,
-  describeDesign,
+  describeFields,
   describeUnparsedValues,
   ROW_PROBLEM_TEXT,
 } from '@silkfold/core/import/previewText';
@@ -52,9 +51,7 @@ export function RowList({ rows, groupName, ...rowProps }: RowListProps): ReactEl
 
 function ValidRow({ row, keepsUnparsedValues }: RowProps): ReactElement {
   const { locale } = useServices().region;
-  const details = [describeDesign(row), describeAcquisition(row, locale)]
-    .filter(Boolean)
-    .join(' · ');
+  const details = describeFields(row, locale).join(' · ');
   return (
     <>
       <div className={styles.text}>
