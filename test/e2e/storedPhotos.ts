@@ -38,7 +38,7 @@ async function readFilesInBrowser(databaseName: string) {
   return Promise.all(
     storedFiles.map(async (storedFile) => {
       // The website stores bytes, and the preview stores a File.
-      const blob = new Blob([storedFile.bytes ?? storedFile]);
+      const blob = new Blob([storedFile instanceof File ? storedFile : storedFile.bytes]);
       const bitmap = await createImageBitmap(blob);
       const context = new OffscreenCanvas(1, 1).getContext('2d');
       context.drawImage(bitmap, -bitmap.width / 2, -Math.round(bitmap.height / 20));

@@ -1,6 +1,12 @@
 import type { PendingPhoto } from './editorSession';
 import type { PhotoFileStore } from '../db/storage';
-import { createPhotoFileNames, type ImageSize } from '../scarf/photos';
+import {
+  createPhotoFileNames,
+  fitImageSize,
+  PHOTO_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+  type ImageSize,
+} from '../scarf/photos';
 import type { PhotoImage } from '../scarf/schema';
 
 /** A temporary copy of an image that the user picked or took. */
@@ -11,7 +17,7 @@ export interface SourceImage {
 }
 
 /** Upright JPEGs without metadata. The size is that of `bytes`. */
-export interface EncodedPhoto extends ImageSize {
+interface EncodedPhoto extends ImageSize {
   bytes: Uint8Array;
   thumbnailBytes: Uint8Array;
 }
@@ -26,6 +32,18 @@ export interface PhotoEncoder {
 export interface PhotoFailure {
   reason: 'undecodable' | 'storage' | 'limit' | 'picker';
   name?: string;
+}
+
+/** Encodes a decoded `image` at both stored sizes with the platform's `encodeJpeg`. */
+export async function encodePhotoVariants<Image extends ImageSize>(
+  image: Image,
+  encodeJpeg: (image: Image, maxEdge: number) => Promise<Uint8Array>,
+): Promise<EncodedPhoto> {
+  return {
+    ...fitImageSize(image, PHOTO_MAX_EDGE_PX),
+    bytes: await encodeJpeg(image, PHOTO_MAX_EDGE_PX),
+    thumbnailBytes: await encodeJpeg(image, THUMBNAIL_MAX_EDGE_PX),
+  };
 }
 
 /** Writes the full image and the thumbnail of `pendingPhoto`. A failure leaves neither file. */

@@ -1,10 +1,5 @@
-import type { PhotoEncoder } from '@silkfold/core/editor/importPhoto';
-import {
-  fitImageSize,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_EDGE_PX,
-  THUMBNAIL_MAX_EDGE_PX,
-} from '@silkfold/core/scarf/photos';
+import { encodePhotoVariants, type PhotoEncoder } from '@silkfold/core/editor/importPhoto';
+import { fitImageSize, PHOTO_JPEG_QUALITY } from '@silkfold/core/scarf/photos';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { renderImage } from '../renderImage';
@@ -34,15 +29,7 @@ export function createPhotoEncoder(temporaryFiles: TemporaryFiles): PhotoEncoder
     async encodePhoto(uri) {
       const original = await renderImage(uri).catch(() => null);
       if (original === null) return null;
-      try {
-        return {
-          ...fitImageSize(original, PHOTO_MAX_EDGE_PX),
-          bytes: await encodeJpeg(original, PHOTO_MAX_EDGE_PX),
-          thumbnailBytes: await encodeJpeg(original, THUMBNAIL_MAX_EDGE_PX),
-        };
-      } finally {
-        original.release();
-      }
+      return encodePhotoVariants(original, encodeJpeg).finally(() => original.release());
     },
     releaseSource: deleteTemporaryFile,
   };

@@ -69,8 +69,8 @@ export function PendingPhotoTile(): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tile: { aspectRatio: 1, borderRadius: RADII.photo },
-  pressed: { opacity: 0.8 },
+  // The drag handle, not the image, receives the pointer.
+  tile: { aspectRatio: 1, borderRadius: RADII.photo, pointerEvents: 'none' },
   pending: { justifyContent: 'center', backgroundColor: colors.muted },
   coverBadge: {
     position: 'absolute',

@@ -28,6 +28,7 @@
   color: var(--color-text-secondary);
   font: var(--type-small);
   text-align: center;
+  text-wrap: balance;
 }
 
 .dropZone {

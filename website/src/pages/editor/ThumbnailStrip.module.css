@@ -47,6 +47,7 @@
   position: absolute;
   top: -8px;
   right: -8px;
+  display: grid;
   padding: var(--space-xs);
   border-radius: var(--radius-pill);
   background: var(--color-text);
