@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { ScarfImage } from '../../components/ScarfImage';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
