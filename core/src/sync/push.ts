@@ -10,7 +10,6 @@ import type { SyncContext } from './syncContext';
 import { verifyAccount } from './verifyAccess';
 import { createCursor } from '../account/accountStorage';
 import { getBackendErrorReason } from '../backend/BackendError';
-import { deriveRecoveryId } from '../scarf/recoveryId';
 import { hasScarf, type Photo, type Scarf, type ScarfEntry } from '../scarf/schema';
 
 // With this size, a first sync of 5,000 scarves takes under 220 requests, its pull included.
@@ -37,13 +36,13 @@ export async function pushPendingRecords(context: SyncContext): Promise<string[]
   return [...refusedEntries, ...previouslyRefusedEntries].map((entry) => entry.id);
 }
 
-/** Pushes each of `refusedIds` that the pull left pending, or its recovered copy, in a batch of its own. */
+/** Pushes each of `refusedIds` that the pull left pending in a batch of its own. */
 export async function retryRefusedScarves(
   context: SyncContext,
   refusedIds: readonly string[],
 ): Promise<SyncFailure | null> {
   if (refusedIds.length === 0) return null;
-  const ids = new Set(refusedIds.flatMap((id) => [id, deriveRecoveryId(id)]));
+  const ids = new Set(refusedIds);
   const listRefusedEntries = (): ScarfEntry[] =>
     listPendingEntries(context).filter((entry) => ids.has(entry.id));
   // The server also refuses an outdated copy in memory, of a scarf that another tab has pushed since.
@@ -60,6 +59,8 @@ export async function retryRefusedScarves(
     }
     await storePushResult(context, [entry], 'error');
   }
+  // A scarf that a tombstone refused may now be pending under a recovery id.
+  await pushPendingRecords(context);
   return failure;
 }
 

@@ -12,6 +12,21 @@ export async function applyTombstones(
   context: SyncContext,
   tombstones: readonly TombstoneDocument[],
 ): Promise<void> {
+  let remainingTombstones = tombstones;
+  while (remainingTombstones.length > 0) {
+    const recoverableIds = await dropPurgedEntries(context, remainingTombstones);
+    for (const id of recoverableIds) await recoverScarf(context, id);
+    // Another device's copy at a recovery id may have been purged as well.
+    const recoveryIds = new Set(recoverableIds.map(deriveRecoveryId));
+    remainingTombstones = tombstones.filter((tombstone) => recoveryIds.has(tombstone.id));
+  }
+}
+
+/** Returns the ids of the entries that it kept because they need recovery. */
+async function dropPurgedEntries(
+  context: SyncContext,
+  tombstones: readonly TombstoneDocument[],
+): Promise<string[]> {
   const tombstoneById = new Map(tombstones.map((tombstone) => [tombstone.id, tombstone]));
   const recoverableIds: string[] = [];
   await updateEntriesInBatches(context, [...tombstoneById.keys()], (entry, id) => {
@@ -20,7 +35,7 @@ export async function applyTombstones(
     recoverableIds.push(id);
     return entry;
   });
-  for (const id of recoverableIds) await recoverScarf(context, id);
+  return recoverableIds;
 }
 
 function needsRecovery(entry: ScarfEntry, tombstone: TombstoneDocument): boolean {

@@ -109,6 +109,23 @@ describe('recovery of a purged scarf with later local work', () => {
     expect(deviceC.entries).toEqual(deviceB.entries);
   });
 
+  test('takes one sync when another device’s recovered copy was purged too', async () => {
+    const { server, deviceA, deviceB, scarfId } = await createSyncedDevices();
+    const deviceC = await createSignedInDevice(server);
+    const recoveryId = deriveRecoveryId(scarfId);
+    await deleteAndPurgeScarf(deviceA, scarfId);
+    await deviceB.editScarf(scarfId, { designName: 'Recovered' });
+    await deviceB.sync();
+    await deleteAndPurgeScarf(deviceB, recoveryId);
+    await deviceC.editScarf(scarfId, { designName: 'Edited last' });
+
+    await deviceC.sync();
+
+    expect(deviceC.entries).toMatchObject([
+      { id: deriveRecoveryId(recoveryId), scarf: { syncState: 'synced' } },
+    ]);
+  });
+
   test('makes no duplicate when the app is killed between the copy and the removal', async () => {
     const { deviceA, deviceB, scarfId } = await createSyncedDevices({ photoCount: 1 });
     const photoContents = deviceB.getPhotoContents(scarfId);
