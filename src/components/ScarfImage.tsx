@@ -13,6 +13,8 @@ interface ScarfImageProps {
   photo: PhotoImage | null;
   /** `thumbnail` crops to its frame. `full` shows the whole photo, fading in over the thumbnail. */
   variant?: 'thumbnail' | 'full';
+  /** Keeps the full resolution, which expo-image otherwise reduces to the frame's size. */
+  isZoomable?: boolean;
   /** Omit it inside a control that has its own label. */
   label?: string;
   /** Sets the frame's size; see fitPhotoFrame. */
@@ -22,6 +24,7 @@ interface ScarfImageProps {
 export function ScarfImage({
   photo,
   variant = 'thumbnail',
+  isZoomable,
   label,
   style,
 }: ScarfImageProps): ReactNode {
@@ -52,6 +55,7 @@ export function ScarfImage({
           placeholderContentFit={contentFit}
           // The file is local already; a disk cache would keep a copy after its deletion.
           cachePolicy="memory"
+          allowDownscaling={!isZoomable}
           recyclingKey={photo?.id}
           transition={DURATIONS_MS.short}
           accessible={label !== undefined}

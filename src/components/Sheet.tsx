@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { DURATIONS_MS, RADII, SPACING } from '@silkfold/core/theme/tokens';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,8 @@ import { useBackHandler } from '../hooks/useBackHandler';
 import { createStyleHook } from '../theme/createStyleHook';
 import { layoutStyles, MAX_CONTENT_WIDTH } from '../theme/layout';
 
-const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+const MAX_SHEET_HEIGHT = 780;
+const FULL_HEIGHT_RATIO = 0.92;
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
@@ -46,7 +47,9 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fullHeight = Math.min(MAX_SHEET_HEIGHT, FULL_HEIGHT_RATIO * (height - insets.top));
+  const snapPoints = useMemo(() => [fullHeight], [fullHeight]);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -93,7 +96,7 @@ export function Sheet({
       accessible={false}
       stackBehavior="push"
       topInset={insets.top}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      snapPoints={isFullHeight ? snapPoints : undefined}
       enableDynamicSizing={!isFullHeight}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
