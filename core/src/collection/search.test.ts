@@ -1,4 +1,5 @@
-import { normalizeSearchText, searchEntries } from './search';
+import { normalizeSearchText } from '..';
+import { searchEntries } from './search';
 import { createTestEntry } from '../../../test/utils/testEntries';
 
 it.each([

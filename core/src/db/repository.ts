@@ -7,7 +7,7 @@ import { storedEntrySchema, type StoredEntry } from '../scarf/schema';
 export const ENTRY_KEY_PREFIX = 'scarf:';
 
 /** Entries by scarf id; null marks a removal. */
-export type EntryChanges = ReadonlyMap<string, StoredEntry | null>;
+type EntryChanges = ReadonlyMap<string, StoredEntry | null>;
 
 /** Returns the entry to store, `entry` itself to write nothing, or null to remove it. */
 export type EntryUpdater = (entry: StoredEntry | null, id: string) => StoredEntry | null;

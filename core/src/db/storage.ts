@@ -17,7 +17,7 @@ export interface KeyValueStorage {
   runExclusive: RunExclusive;
 }
 
-export interface PhotoFileInfo {
+interface PhotoFileInfo {
   byteLength: number;
   modifiedAt: number;
 }

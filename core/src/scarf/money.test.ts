@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { formatPrice, formatPriceInput, getCurrencySymbol, parsePrice } from './money';
+import { parsePrice } from '..';
+import { formatPrice, formatPriceInput, getCurrencySymbol } from './money';
 
 describe('parsePrice', () => {
   it.each([
