@@ -1,26 +1,41 @@
 import { countSelectedFilters, EMPTY_FILTERS } from '@silkfold/core/collection/filters';
 import { getNoResultsText } from '@silkfold/core/content/collection';
+import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQueryStore } from '../../hooks/useStores';
 
+// In a shorter window, the icon would move the text under the keyboard or the add button.
+const ICON_MIN_WINDOW_HEIGHT = 760;
+
 export function NoResults(): ReactNode {
+  const { height } = useWindowDimensions();
   const lockedCount = useQueryStore((state) => state.lockedCount);
   const hasFilters = useQueryStore((state) => countSelectedFilters(state.filters) > 0);
   const updateQuery = useQueryStore((state) => state.updateQuery);
   const text = getNoResultsText(lockedCount);
   useAnnouncement(text.title);
   return (
-    // The locked banner follows, and needs the icon's space to stay on screen.
-    <EmptyState icon={lockedCount > 0 ? undefined : 'search-outline'} {...text}>
-      <Button
-        label={hasFilters ? 'Clear search and filters' : 'Clear the search'}
-        variant="text"
-        onPress={() => updateQuery({ searchText: '', filters: EMPTY_FILTERS })}
-      />
-    </EmptyState>
+    <View style={styles.container}>
+      {lockedCount > 0 ? (
+        // The locked banner follows as this state's action.
+        <EmptyState {...text} />
+      ) : (
+        <EmptyState icon={height < ICON_MIN_WINDOW_HEIGHT ? undefined : 'search-outline'} {...text}>
+          <Button
+            label={hasFilters ? 'Clear search and filters' : 'Clear the search'}
+            variant="text"
+            isCompact
+            onPress={() => updateQuery({ searchText: '', filters: EMPTY_FILTERS })}
+          />
+        </EmptyState>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { paddingHorizontal: SPACING.sm } });

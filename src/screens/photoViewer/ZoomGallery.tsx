@@ -58,6 +58,7 @@ export function ZoomGallery({
             <ScarfImage
               photo={photo}
               variant="full"
+              isZoomable
               label={`${designName}, photograph ${index + 1}`}
               style={[styles.photo, fitPhotoFrame(photo, bounds)]}
             />

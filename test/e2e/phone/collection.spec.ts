@@ -72,6 +72,20 @@ test.describe('photo viewer', () => {
     return page.getByRole('img', { name: `Hiver, photograph ${photoNumber}` }).last();
   }
 
+  /** The timestamps give the gesture the same velocity however busy the machine is. */
+  async function performTouchGesture(page, getTouchPoints) {
+    const session = await page.context().newCDPSession(page);
+    const startSeconds = Date.now() / 1000;
+    for (let frameIndex = 0; frameIndex <= 18; frameIndex += 1) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: frameIndex === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: getTouchPoints(frameIndex ** 2 / 2),
+        timestamp: startSeconds + frameIndex / 60,
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
   test.beforeEach(async ({ page }) => {
     await openPreview(page, { sampleCount: 1 });
     await pressButton(page, 'Carte du Ciel d’Hiver');
@@ -79,17 +93,11 @@ test.describe('photo viewer', () => {
     await expect(getPhoto(page, 1)).toBeInViewport({ ratio: 1 });
   });
 
-  test('zooms on a pinch', async ({ page, context }) => {
-    const session = await context.newCDPSession(page);
-    const dispatchTouch = (type, distance) =>
-      session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: [-distance, distance].map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
-      });
-
-    await dispatchTouch('touchStart', 20);
-    for (const distance of [30, 40, 50, 80, 120, 160]) await dispatchTouch('touchMove', distance);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  test('zooms on a pinch', async ({ page }) => {
+    await performTouchGesture(page, (distance) => [
+      { id: 0, x: 175 - distance, y: 400 },
+      { id: 1, x: 215 + distance, y: 400 },
+    ]);
 
     await expect
       .poll(async () => (await getPhoto(page, 1).boundingBox()).width)
@@ -103,10 +111,7 @@ test.describe('photo viewer', () => {
   });
 
   test('returns to Detail after a downward drag', async ({ page }) => {
-    await page.mouse.move(195, 300);
-    await page.mouse.down();
-    await page.mouse.move(195, 600, { steps: 10 });
-    await page.mouse.up();
+    await performTouchGesture(page, (distance) => [{ x: 195, y: 300 + distance }]);
 
     await expect(page.getByRole('button', { name: 'Edit' })).toBeVisible();
   });
