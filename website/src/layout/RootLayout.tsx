@@ -1,11 +1,12 @@
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
-import { Outlet, ScrollRestoration, type Location } from 'react-router';
+import { Outlet, ScrollRestoration, useLocation, type Location } from 'react-router';
 
 import { ToastRegion } from '../components/ToastRegion';
 import { dismissToast } from '../components/toastStore';
 import { useAccountStore, useSettingsStore } from '../hooks/useStores';
 
 export function RootLayout(): ReactElement {
+  const { pathname } = useLocation();
   const appearance = useSettingsStore((state) => state.settings.appearance);
   const isSignedIn = useAccountStore((state) => state.session !== null);
 
@@ -19,6 +20,10 @@ export function RootLayout(): ReactElement {
     dismissToast();
     sessionStorage.clear();
   }, [isSignedIn]);
+
+  useEffect(() => {
+    if (!isSignedIn) window.scrollTo(0, 0);
+  }, [isSignedIn, pathname]);
 
   return (
     <>

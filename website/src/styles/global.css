@@ -22,11 +22,15 @@
 
   html {
     overflow-y: scroll;
-    scroll-padding-block: calc(var(--header-height) + var(--space-xxl)) 96px;
     background: var(--color-background);
     text-size-adjust: 100%;
     -webkit-font-smoothing: antialiased;
     -webkit-tap-highlight-color: transparent;
+  }
+
+  /* With scroll-padding, focusing a control in the sticky header would scroll the page. */
+  main * {
+    scroll-margin-block: calc(var(--header-height) + var(--space-xxxl)) 96px;
   }
 
   body,

@@ -23,8 +23,9 @@ export function CodeInput({
   onChange,
 }: CodeInputProps): ReactElement {
   const errorId = useId();
-  const [caretIndex, setCaretIndex] = useState(0);
-  const activeIndex = Math.min(caretIndex, code.length, SIGN_IN_CODE_LENGTH - 1);
+  const [digitCountAfterCaret, setDigitCountAfterCaret] = useState(0);
+  const caretIndex = Math.max(0, code.length - digitCountAfterCaret);
+  const activeIndex = Math.min(caretIndex, SIGN_IN_CODE_LENGTH - 1);
 
   return (
     <>
@@ -41,7 +42,9 @@ export function CodeInput({
           value={code}
           className={styles.input}
           onChange={(event) => onChange(extractCodeDigits(event.target.value))}
-          onSelect={(event) => setCaretIndex(event.currentTarget.selectionStart ?? 0)}
+          onSelect={({ currentTarget: { value, selectionStart } }) =>
+            setDigitCountAfterCaret(value.length - (selectionStart ?? 0))
+          }
           onPaste={(event) => {
             event.preventDefault();
             if (!isReadOnly) onChange(extractCodeDigits(event.clipboardData.getData('text')));

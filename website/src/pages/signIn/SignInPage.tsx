@@ -1,6 +1,7 @@
 import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
 import { BRAND_TAGLINE } from '@silkfold/core/theme/brandMark';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 
 import { ScarfMosaic } from './ScarfMosaic';
 import { SignInForm } from './SignInForm';
@@ -30,8 +31,8 @@ export function SignInPage(): ReactElement {
         </main>
         <footer className={styles.footer}>
           <p>{PRIVACY_PROMISE}</p>
-          <a href="/privacy">Privacy</a>
-          <a href="/delete-account">Delete an account</a>
+          <Link to="/privacy">Privacy</Link>
+          <Link to="/delete-account">Delete an account</Link>
         </footer>
       </div>
       <ScarfMosaic />
