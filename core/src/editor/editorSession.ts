@@ -2,12 +2,7 @@ import * as v from 'valibot';
 
 import { DEFAULT_SCARF_FIELDS, pickScarfFields, scarfFieldsSchema } from '../scarf/fields';
 import { FORM_FIELD_NAMES, scarfFormValuesSchema, toFormValues } from '../scarf/formValues';
-import {
-  createPhotoFileNames,
-  getLivePhotos,
-  listPhotoFileNames,
-  MAX_PHOTO_COUNT,
-} from '../scarf/photos';
+import { getLivePhotos, MAX_PHOTO_COUNT } from '../scarf/photos';
 import { idSchema, photoImageSchema, type ScarfEntry } from '../scarf/schema';
 import type { CoreServices } from '../services';
 
@@ -57,11 +52,4 @@ export function hasUnsavedChanges(session: EditorSession): boolean {
 /** Returns how many more photos can be added. A merge can leave a scarf with more than MAX_PHOTO_COUNT. */
 export function getRemainingPhotoCount({ photos, pendingPhotos }: EditorSession): number {
   return Math.max(0, MAX_PHOTO_COUNT - photos.length - pendingPhotos.length);
-}
-
-export function listSessionFileNames({ photos, pendingPhotos }: EditorSession): string[] {
-  return [
-    ...listPhotoFileNames(photos),
-    ...pendingPhotos.flatMap(({ id }) => Object.values(createPhotoFileNames(id))),
-  ];
 }

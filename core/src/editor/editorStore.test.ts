@@ -202,6 +202,17 @@ describe('discarding', () => {
     expect(await services.photoFiles.listFileNames()).toEqual(savedFileNames);
   });
 
+  it('keeps the files of a scarf whose stored value has become unreadable', async () => {
+    const entry = createEntryWithPhotos(1);
+    const { services, stores, actions } = await openTestEditor({ entry });
+    services.storage.values.set(`scarf:${entry.id}`, null);
+    await stores.repository.reloadEntries([entry.id]);
+
+    await actions.discardEdit();
+
+    expect(services.photoFiles.files.size).toBe(2);
+  });
+
   it('leaves no file or source behind in the middle of an import', async () => {
     const { services, actions } = await openTestEditor();
     const resumeEncoding = services.photoEncoder.pauseEncoding('image-2');

@@ -4,7 +4,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import {
   getRemainingPhotoCount,
   hasUnsavedChanges,
-  listSessionFileNames,
   type EditorSession,
   type PendingPhoto,
 } from './editorSession';
@@ -13,6 +12,7 @@ import { deleteUnreferencedFiles } from '../db/photoFileCleanup';
 import type { ScarfFields } from '../scarf/fields';
 import type { ScarfFormValues } from '../scarf/formValues';
 import { listPhotoFileNames } from '../scarf/photos';
+import type { PhotoImage } from '../scarf/schema';
 import type { CoreServices } from '../services';
 import type { Stores } from '../store/createStores';
 import { createLock } from '../utils/createLock';
@@ -78,6 +78,14 @@ export function createEditorStore(
 
     async function releaseSources(images: readonly SourceImage[]): Promise<void> {
       await Promise.all(images.map(({ uri }) => photoEncoder.releaseSource(uri)));
+    }
+
+    /** Keeps the files of the original photos, whose stored scarf may merely be unreadable. */
+    function deleteAddedFiles(photos: readonly PhotoImage[]): Promise<void> {
+      const addedPhotos = photos.filter(
+        ({ id }) => !initialSession.original?.photoIds.includes(id),
+      );
+      return deleteUnreferencedFiles(repository, photoFiles, listPhotoFileNames(addedPhotos));
     }
 
     async function addPhotos(images: readonly SourceImage[]): Promise<void> {
@@ -149,15 +157,14 @@ export function createEditorStore(
         const { photos } = getSession();
         setState({ photoFailures: [] });
         updateSession({ photos: photos.filter(({ id }) => id !== photoId) });
-        const fileNames = listPhotoFileNames(photos.filter(({ id }) => id === photoId));
-        await deleteUnreferencedFiles(repository, photoFiles, fileNames);
+        await deleteAddedFiles(photos.filter(({ id }) => id === photoId));
       },
       async discardEdit() {
         if (getState().status !== 'editing') return;
         setState({ status: 'closed' });
         await enqueueTask(async () => {
           await releaseSources(getSession().pendingPhotos);
-          await deleteUnreferencedFiles(repository, photoFiles, listSessionFileNames(getSession()));
+          await deleteAddedFiles(getSession().photos);
         });
       },
     };

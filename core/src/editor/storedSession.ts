@@ -4,7 +4,6 @@ import {
   editorSessionSchema,
   getRemainingPhotoCount,
   hasUnsavedChanges,
-  listSessionFileNames,
   type EditorSession,
 } from './editorSession';
 import { selectIsDirty, type EditorState } from './editorStore';
@@ -13,6 +12,7 @@ import { deleteOrphanFiles } from '../db/photoFileCleanup';
 import type { ScarfRepository } from '../db/repository';
 import type { KeyValueStorage } from '../db/storage';
 import { createStoredValue, type StoredValue } from '../db/storedValue';
+import { listPhotoFileNames } from '../scarf/photos';
 import type { CoreServices } from '../services';
 
 const TYPING_WRITE_DELAY_MS = 400;
@@ -93,6 +93,6 @@ export async function deleteAbandonedFiles(
   repository: ScarfRepository,
 ): Promise<void> {
   const session = await getStoredSession(storage).read();
-  const retainedFileNames = session ? listSessionFileNames(session) : [];
+  const retainedFileNames = listPhotoFileNames(session?.photos ?? []);
   await deleteOrphanFiles(repository, photoFiles, { retainedFileNames, time: getTime() });
 }
