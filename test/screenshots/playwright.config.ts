@@ -14,19 +14,28 @@ const VIEWPORTS_BY_CLIENT = {
   ],
 };
 
+const sizeProjects = Object.entries(VIEWPORTS_BY_CLIENT).flatMap(([client, viewports]) =>
+  viewports.flatMap((viewport) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      name: `${client}-${viewport.width}-${colorScheme}`,
+      testMatch: `${client}/*.scenes.ts`,
+      use: { viewport, colorScheme },
+    })),
+  ),
+);
+
+const largeTextProject = {
+  name: 'phone-390-large-text',
+  testMatch: 'phone/*.scenes.ts',
+  metadata: { hasLargeText: true },
+  use: { viewport: { width: 390, height: 844 } },
+};
+
 export default defineConfig({
   outputDir: `../../test-results/screenshots-${process.ppid}`,
   fullyParallel: true,
   reporter: 'dot',
   timeout: 120_000,
   use: { launchOptions: CHROMIUM_LAUNCH_OPTIONS, locale: 'en-GB', actionTimeout: 30_000 },
-  projects: Object.entries(VIEWPORTS_BY_CLIENT).flatMap(([client, viewports]) =>
-    viewports.flatMap((viewport) =>
-      (['light', 'dark'] as const).map((colorScheme) => ({
-        name: `${client}-${viewport.width}-${colorScheme}`,
-        testMatch: `${client}/*.scenes.ts`,
-        use: { viewport, colorScheme },
-      })),
-    ),
-  ),
+  projects: [...sizeProjects, largeTextProject],
 });
