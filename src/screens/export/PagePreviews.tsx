@@ -7,6 +7,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScarfImage } from '../../components/ScarfImage';
 import { Text } from '../../components/Text';
 
+// On a shorter window, the pages would push the formats out of view.
+const MIN_WINDOW_HEIGHT = 640;
 const MAX_PAGE_WIDTH = 200;
 const SIDE_PAGE_SCALE = 0.76;
 const TEXT_LINE_WIDTHS = ['70%', '90%', '80%'] as const;
@@ -18,6 +20,8 @@ export const PagePreviews = memo(function PagePreviews({
   entries: readonly ScarfEntry[];
 }): ReactNode {
   const { width, height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) return null;
+
   const pageWidth = Math.min(MAX_PAGE_WIDTH, width * 0.345, height * 0.165);
   const illustratedEntries = entries.filter((entry) => getCoverPhoto(entry)?.thumbnailFileName);
   const [center, right, left] = illustratedEntries.length > 0 ? illustratedEntries : entries;
@@ -67,7 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.light.surface,
     boxShadow: SHADOWS.photo,
   },
-  cover: { width: '100%', aspectRatio: 1, borderRadius: 0 },
+  cover: { width: '100%', aspectRatio: 1, borderRadius: 0, backgroundColor: COLORS.light.muted },
   name: { color: COLORS.light.text },
   textLine: { height: 2, borderRadius: 1, backgroundColor: COLORS.light.border },
 });

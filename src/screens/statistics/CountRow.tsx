@@ -72,7 +72,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: SIZES.touchTarget,
     paddingVertical: SPACING.xs,
   },
-  label: { flex: 1.5 },
+  label: { flex: 1.7 },
   track: {
     flex: 1,
     height: SPACING.sm,

@@ -5,7 +5,7 @@ import { formatPrice } from '@silkfold/core/scarf/money';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { splitIntoBatches } from '@silkfold/core/utils/batches';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -13,12 +13,18 @@ import { useServices } from '../../context/AppContext';
 
 // A longer total does not fit on one line of a 320-point screen in the title size.
 const MAX_TITLE_LENGTH = 16;
+const COUNT_DIGIT_WIDTH = 27;
+const MIN_COUNT_DIGITS = 3;
 const MAX_PAIRED_TOTAL_LENGTH = 10;
 const MAX_SIDE_BY_SIDE_CURRENCY_COUNT = 5;
 
 export function TotalCards({ statistics }: { statistics: CollectionStatistics }): ReactNode {
   const { scarfCount, wantCount, spend } = statistics;
   const footnote = formatSpendFootnote(statistics);
+  const { fontScale } = useWindowDimensions();
+  // The count alone sets its card's width, so that the caption wraps before the cards do.
+  const countWidth =
+    Math.max(MIN_COUNT_DIGITS, String(scarfCount).length + 0.5) * COUNT_DIGIT_WIDTH * fontScale;
   const { locale } = useServices().region;
   const [mainTotal = '—', ...otherTotals] = spend.map(({ totalMinor, currency }) =>
     formatPrice(totalMinor, currency, locale),
@@ -33,18 +39,18 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
 
   return (
     <View style={styles.row}>
-      <Card accessible style={styles.card}>
+      <Card accessible style={[styles.card, { flexBasis: countWidth + 2 * SPACING.lg }]}>
         <Text variant="overline" color="textSecondary">
           Scarves
         </Text>
-        <Text variant="display" style={styles.scarfCount}>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.scarfCount}>
           {formatNumber(scarfCount)}
         </Text>
         <Text variant="small" color="textSecondary">
           {formatWantCount(wantCount)}
         </Text>
       </Card>
-      <Card accessible style={[styles.card, styles.spendCard, isStacked && styles.fullWidth]}>
+      <Card accessible style={[styles.card, isStacked && styles.fullWidth]}>
         <Text variant="overline" color="textSecondary">
           Total spend
         </Text>
@@ -69,7 +75,6 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: { flexGrow: 1, maxWidth: '100%', gap: 2 },
-  spendCard: { flexGrow: 3 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginVertical: SPACING.xs },
   gridCell: { minWidth: '50%', paddingRight: SPACING.sm },
   fullWidth: { width: '100%' },

@@ -33,16 +33,22 @@
 }
 
 .totals > li {
-  min-width: max(25%, 9rem);
-  padding-right: var(--space-lg);
+  min-width: 25%;
+  padding-right: var(--space-md);
 }
 
 .total {
-  font: 500 clamp(1.375rem, 2.4vw, 2rem)/1.3 var(--font-serif);
+  font: 500 clamp(1.25rem, 2.1vw, 1.75rem)/1.3 var(--font-serif);
   overflow-wrap: anywhere;
 }
 
 .caption {
   color: var(--color-text-secondary);
   font: var(--type-small);
+}
+
+@media (width < 920px) {
+  .totals > li {
+    min-width: 50%;
+  }
 }
