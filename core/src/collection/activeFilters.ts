@@ -8,7 +8,7 @@ interface ActiveFilter {
   label: string;
 }
 
-/** Lists the selected values. One that no entry has any more is labelled with the value itself. */
+/** Lists the selected values. One that occurs in no entry is labelled with the value itself. */
 export function listActiveFilters(
   filters: Filters,
   entries: readonly ScarfEntry[],

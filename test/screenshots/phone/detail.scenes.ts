@@ -61,6 +61,7 @@ definePhoneScene('detail-downloading', { sampleCount: 2 }, async (page) => {
   await patchStoredEntries(page, { photo: { fileName: null, thumbnailFileName: null } });
   await captureScene(page, 'collection-downloading');
   await pressButton(page, 'Carte du Ciel d’Hiver');
+  await page.getByText('hasn’t downloaded yet').first().waitFor();
 });
 
 definePhoneScene('recently-deleted-empty', {}, openRecentlyDeleted);
