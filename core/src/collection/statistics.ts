@@ -4,7 +4,7 @@ import type { Scarf, ScarfEntry } from '../scarf/schema';
 import { compareText } from '../utils/compareText';
 import { memoizeByReference } from '../utils/memoize';
 
-export interface CurrencySpend {
+interface CurrencySpend {
   currency: string;
   totalMinor: number;
   scarfCount: number;

@@ -40,7 +40,7 @@ export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
 export const LOCKED_EXPORT_TEXT = {
   title: 'Export is part of Premium',
-  message: 'Every scarf is still saved. Premium turns them into a catalogue or a spreadsheet.',
+  message: 'Premium turns your whole collection into an illustrated catalogue or a spreadsheet.',
 } as const;
 
 export const EMPTY_EXPORT_TEXT = {

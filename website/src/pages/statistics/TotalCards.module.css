@@ -42,6 +42,10 @@
   overflow-wrap: anywhere;
 }
 
+.totals:has(> :nth-child(5)) .total {
+  font: var(--type-heading);
+}
+
 .caption {
   color: var(--color-text-secondary);
   font: var(--type-small);
