@@ -1,4 +1,4 @@
-export type CsvFileErrorReason =
+type CsvFileErrorReason =
   'too-large' | 'too-many-rows' | 'too-many-columns' | 'not-utf8' | 'no-rows' | 'invalid-quotes';
 
 /** The file as a whole cannot be imported. */

@@ -27,7 +27,7 @@ export interface ImportRow extends CsvRow {
   problem: RowProblem | null;
 }
 
-export type RowConverter = (row: CsvRow, enteredName?: string) => ImportRow;
+type RowConverter = (row: CsvRow, enteredName?: string) => ImportRow;
 
 export function createRowConverter(mapping: Mapping): RowConverter {
   const { columns, defaults, dateOrder, table } = mapping;

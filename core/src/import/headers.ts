@@ -37,7 +37,7 @@ const HEADER_SPELLINGS = [...FIELD_BY_HEADER.keys()];
 const UNIT_WORDS = ['in', 'en', 'cm', 'inches'];
 const MAX_HEADER_LENGTH = 80;
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: CsvColumnName;
   /** Lower is a better match. */
   rank: number;

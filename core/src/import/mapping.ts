@@ -21,7 +21,7 @@ export interface MappingOptions {
   keepsUnparsedValues: boolean;
 }
 
-export interface MappingDefaults {
+interface MappingDefaults {
   currency: string;
   locale: string;
   maxYear: number;

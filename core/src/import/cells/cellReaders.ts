@@ -9,7 +9,7 @@ import {
   type ScarfFields,
 } from '../../scarf/fields';
 
-export type CellOptions = DateOptions & PriceOptions;
+type CellOptions = DateOptions & PriceOptions;
 
 /** `hasRemainder` marks a cell that says more than the fields hold. */
 type CellReading = Partial<ScarfFields> & { hasRemainder?: boolean };
