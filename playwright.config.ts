@@ -23,7 +23,7 @@ function createWebServer(
   return {
     command: `${buildCommand} && vite preview ${previewArguments} --host ${LOOPBACK_HOST} --port ${port} --strictPort`,
     url: `http://${LOOPBACK_HOST}:${port}`,
-    env: { ...OFFLINE_ENVIRONMENT, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
+    env: OFFLINE_ENVIRONMENT,
     timeout: 600_000,
   };
 }

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, loadEnv } from 'vite';
 
-import { listBackendOrigins } from './config/backendOrigins';
-import { createWebsiteConfig } from './config/createWebsiteConfig';
+import { listBackendOrigins } from './config/backendOrigins.ts';
+import { createWebsiteConfig } from './config/createWebsiteConfig.ts';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 

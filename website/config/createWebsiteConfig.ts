@@ -2,8 +2,8 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import type { UserConfig } from 'vite';
 
-import { createContentSecurityPolicyPlugin } from './contentSecurityPolicy';
-import { createDesignTokensPlugin } from './designTokens';
+import { createContentSecurityPolicyPlugin } from './contentSecurityPolicy.ts';
+import { createDesignTokensPlugin } from './designTokens.ts';
 
 /** Returns the Vite settings of every entry. A build may connect only to `backendOrigins`. */
 export function createWebsiteConfig(backendOrigins: readonly string[]): UserConfig {

@@ -1,24 +1,16 @@
+import type * as Tokens from '@silkfold/core/theme/tokens';
 import type { Plugin } from 'vite';
 
-// Vite bundles only the relative imports of a config file, and Node cannot load core's TypeScript.
-import {
-  COLORS,
-  DURATIONS_MS,
-  RADII,
-  SHADOWS,
-  SIZES,
-  SPACING,
-  TYPE_SCALE,
-  type ColorScheme,
-  type FontName,
-  type TypeStyle,
-} from '../../core/src/theme/tokens';
+import { importSourceModule } from './importSourceModule.ts';
+
+const { COLORS, DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING, TYPE_SCALE } =
+  await importSourceModule<typeof Tokens>('core/src/theme/tokens.ts');
 
 const MODULE_ID = 'virtual:design-tokens.css';
 const RESOLVED_MODULE_ID = `\0${MODULE_ID}`;
 const ROOT_FONT_SIZE_PX = 16;
 
-const FONTS: Record<FontName, { style: string; family: 'serif' | 'sans' }> = {
+const FONTS: Record<Tokens.FontName, { style: string; family: 'serif' | 'sans' }> = {
   serif: { style: '400', family: 'serif' },
   serifItalic: { style: 'italic 400', family: 'serif' },
   serifMedium: { style: '500', family: 'serif' },
@@ -56,7 +48,7 @@ function createStyleSheet(): string {
     }`;
 }
 
-function declareColors(scheme: ColorScheme): string {
+function declareColors(scheme: Tokens.ColorScheme): string {
   return `color-scheme: ${scheme}; ${declareVariables('color', COLORS[scheme], String)}`;
 }
 
@@ -74,7 +66,7 @@ function declareVariables<Value>(
 }
 
 // Sizes are in rem, so that text follows the browser's font size setting.
-function formatFontShorthand({ font, fontSize, lineHeight }: TypeStyle): string {
+function formatFontShorthand({ font, fontSize, lineHeight }: Tokens.TypeStyle): string {
   const { style, family } = FONTS[font];
   return `${style} ${fontSize / ROOT_FONT_SIZE_PX}rem/${lineHeight / ROOT_FONT_SIZE_PX}rem var(--font-${family})`;
 }

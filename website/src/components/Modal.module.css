@@ -14,7 +14,7 @@
   .modal::backdrop {
     overflow: hidden;
     overscroll-behavior: contain;
-    background: rgb(20 14 8 / 55%);
+    background: rgb(8 5 3 / 58%);
     animation: fade-in var(--duration-short) ease-out;
   }
 }
