@@ -14,6 +14,13 @@ declare global {
 
 const MAX_TABLET_WIDTH_PX = 900;
 
+// In a browser, the native stack gives a covered screen `display: none`. FlashList would then measure
+// each card as 0 high and mount ever more of them, so the screen keeps its layout instead.
+const PREVIEW_STYLES = `
+  * { scrollbar-width: none }
+  #root div[style*="display: none"] { display: flex !important; visibility: hidden }
+`;
+
 /** The browser preview: the app alone on a narrow window, and at phone size beside the dev controls on a wide one. */
 export function PreviewRoot(): ReactNode {
   return window.innerWidth > MAX_TABLET_WIDTH_PX ? <PhoneFrame /> : <PreviewApp />;
@@ -32,7 +39,7 @@ function PreviewApp(): ReactNode {
 
   return (
     <>
-      <style>{'* { scrollbar-width: none }'}</style>
+      <style>{PREVIEW_STYLES}</style>
       {device && <DevApp device={device} />}
     </>
   );
