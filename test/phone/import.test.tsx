@@ -132,7 +132,7 @@ describe('a spreadsheet', () => {
     await pressButton('Back');
     await pressButton('Leave');
 
-    expect(await findHeading('Bring your collection in')).toBeOnTheScreen();
+    expect(await findHeading('Bring in your collection')).toBeOnTheScreen();
   });
 
   it('is rejected by the TextDecoder that Expo installs when it is not UTF-8', async () => {

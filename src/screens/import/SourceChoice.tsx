@@ -39,7 +39,7 @@ export function SourceChoice({ isPicking, onChoose }: SourceChoiceProps): ReactN
       <SheetIllustration />
       <View style={styles.introduction}>
         <Text role="heading" variant="title" align="center">
-          Bring your collection in
+          Bring in your collection
         </Text>
         <Text color="textSecondary" align="center">
           No retyping, however many scarves you have. You check everything before it is added.
