@@ -20,6 +20,7 @@ describe('parsePrice', () => {
     ['1.250,50', 'EUR', 'en-GB', 125050],
     ['1.250.000', 'JPY', 'en-GB', 1250000],
     ['1\u202f250,50', 'EUR', 'fr-FR', 125050],
+    ['120€50', 'EUR', 'fr-FR', 12050],
     ['1’250.50', 'CHF', 'de-CH', 125050],
     ['1,25,000', 'INR', 'en-IN', 12500000],
     ['４８０００', 'JPY', 'ja-JP', 48000],
@@ -39,6 +40,7 @@ describe('parsePrice', () => {
     '0,125',
     '1e3',
     '£5',
+    '12€5',
     '9'.repeat(20),
   ])('returns null for "%s" EUR in en-GB', (text) => {
     expect(parsePrice(text, 'EUR', 'en-GB')).toBeNull();

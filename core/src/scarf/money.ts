@@ -30,9 +30,10 @@ export function getMaxPriceDecimals(currency: string): number {
 
 /** Returns `text` in minor units of `currency`, or null when it is invalid or ambiguous in `locale`. */
 export function parsePrice(text: string, currency: string, locale: string): number | null {
-  const amountText = normalizeDigits(
-    text.replace(getCurrencySymbol(currency, locale), '').replace(currency, ''),
-  )
+  const amountText = normalizeDigits(text.replace(getCurrencySymbol(currency, locale), currency))
+    // A sign between digits stands for the decimal mark, as in the French "120€50".
+    .replace(new RegExp(`(\\d)\\s?${currency}\\s?(\\d{2})\\s*$`), '$1.$2')
+    .replace(currency, ' ')
     .trim()
     .replace(/[\s'’]/g, ' ');
   const match = AMOUNT_PATTERN.exec(amountText);
