@@ -21,16 +21,42 @@ export interface CsvTable {
   columns: readonly CsvColumn[];
 }
 
+interface HeaderCandidate {
+  /** The number of non-empty cells. */
+  cellCount: number;
+  /** The number of cells that name a field. */
+  knownCount: number;
+}
+
 /** Returns the index of the header in `rows`, or -1 when no heading is recognised. */
 export function findHeaderIndex(rows: readonly CsvRow[]): number {
-  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const knownCounts = leadingRows.map((row) => countKnownHeaders(row.cells));
-  const maxKnownCount = Math.max(...knownCounts);
-  if (maxKnownCount > 1) return knownCounts.indexOf(maxKnownCount);
+  const candidates = listHeaderCandidates(rows);
+  // Values such as "Scarf" and "Boutique" name fields too. A header is wider than any title above it.
+  const scores = candidates.map((row, index) => {
+    const isWidest = candidates.slice(0, index).every(({ cellCount }) => cellCount < row.cellCount);
+    return isWidest || isDefiniteHeader(row) ? row.knownCount : 0;
+  });
+  const maxScore = Math.max(...scores);
+  if (maxScore > 1) return scores.indexOf(maxScore);
 
   // One known word can also be a title or a value, so it counts only where a header would be.
-  const firstWideIndex = leadingRows.findIndex((row) => row.cells.filter(Boolean).length > 1);
+  const firstWideIndex = candidates.findIndex((row) => row.cellCount > 1);
+  const knownCounts = candidates.map((row) => row.knownCount);
   return knownCounts.lastIndexOf(1, firstWideIndex < 0 ? 1 : firstWideIndex);
+}
+
+/** Ends one row after the first definite header, which may only label groups of columns. */
+function listHeaderCandidates(rows: readonly CsvRow[]): HeaderCandidate[] {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => ({
+    cellCount: cells.filter(Boolean).length,
+    knownCount: countKnownHeaders(cells),
+  }));
+  const definiteIndex = candidates.findIndex(isDefiniteHeader);
+  return definiteIndex < 0 ? candidates : candidates.slice(0, definiteIndex + 2);
+}
+
+function isDefiniteHeader({ cellCount, knownCount }: HeaderCandidate): boolean {
+  return knownCount > Math.max(1, cellCount / 2);
 }
 
 export function createTable(allRows: readonly CsvRow[], headerIndex: number): CsvTable {

@@ -57,6 +57,8 @@ it.each([
   ['a delimiter hint', 'sep=;\nName;Price\nRose;12,50'],
   ['a title with commas', 'Scarves, shawls, stoles\n\nName;Price\nRose;12,50'],
   ['a title that is a known header', 'Scarves,\nName,Price\nRose,12.50'],
+  ['a title as wide as the header', 'Owner,Anna\nName,Price\nRose,12.50'],
+  ['labels over groups of columns', 'Design,,Bought\nName,Year,Price\nRose,,12.50'],
   ['other header spellings', ' DESIGN_NAME ,pricePaid\nRose,12.50'],
   ['empty columns', ',Name,,Price,\n,Rose,,12.50,'],
   ['padding and control characters', 'Name,Price\n\u00a0Rose\0 , 12.50 '],
@@ -64,6 +66,16 @@ it.each([
   expect(await convertCsv(content)).toMatchObject([
     { designName: 'Rose', priceMinor: 1250, notes: '' },
   ]);
+});
+
+it.each([
+  ['values that name fields', 'Name,Kind,Origin,No.\nRose,Shawl,eBay,1\nPaon,Scarf,Boutique,2'],
+  ['such values and no header', 'Rose,Shawl,eBay,1\nPaon,Scarf,Boutique,2'],
+  ['a second, wider table', 'Name,Price\nRose,12\n\nName,Price,Shop\nPaon,13,eBay'],
+])('keeps the first scarf of a file with %s', async (_, content) => {
+  const [fields] = await convertCsv(content);
+
+  expect(fields.designName).toBe('Rose');
 });
 
 it('keeps the commas in a single column of names', async () => {
