@@ -31,7 +31,7 @@ export interface Mapping extends MappingOptions {
   table: CsvTable;
   defaults: MappingDefaults;
   columns: readonly MappedColumn[];
-  /** A date that could be day-first or month-first, when no other date in its column decides. */
+  /** A date that has several readings, when no other date in its column decides. */
   ambiguousDate: string | null;
 }
 
@@ -72,7 +72,7 @@ export function assignColumn(mapping: Mapping, columnIndex: number, target: Colu
   if (dateColumn?.index !== findColumn(mapping, 'acquiredOn')?.index) {
     updated = {
       ...updated,
-      ...detectDateOrder(dateColumn?.values ?? [], mapping.defaults.maxYear),
+      ...detectDateOrder(dateColumn?.values ?? [], mapping.defaults),
     };
   }
   const priceColumn = findColumn(updated, 'priceMinor');

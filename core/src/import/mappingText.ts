@@ -1,4 +1,4 @@
-import { DATE_ORDERS, parseDateCell, type DateOrder } from './cells/dateCell';
+import { listDateOrders, parseDateCell, type DateOrder } from './cells/dateCell';
 import { matchHeader } from './headers';
 import { findColumn, type ColumnTarget, type Mapping } from './mapping';
 import type { CsvColumn, CsvTable } from './table';
@@ -12,6 +12,7 @@ const MAX_EXCERPT_LENGTH = 60;
 const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   'day-first': 'Day first',
   'month-first': 'Month first',
+  'year-first': 'Year first',
 };
 
 export const TARGET_LABELS: Readonly<Record<ColumnTarget, string>> = {
@@ -71,20 +72,26 @@ export function describeTable({ rows, columns, titleRowCount }: CsvTable): strin
 
 export function getDateQuestion({ ambiguousDate, defaults }: Mapping): DateQuestion | null {
   if (ambiguousDate === null) return null;
+  const options = listDateOrders(defaults.locale).flatMap((dateOrder) => {
+    const date = parseDateCell(ambiguousDate, { ...defaults, dateOrder });
+    if (date === null) return [];
+    const example = formatCalendarDate(date, defaults.locale);
+    return { value: dateOrder, label: DATE_ORDER_LABELS[dateOrder], example };
+  });
+  const examples = options.map((option) => option.example);
   return {
     title: `Which date is ${formatExcerpts([ambiguousDate])}?`,
     message: 'Your answer applies to the whole column.',
-    options: DATE_ORDERS.map((dateOrder) => {
-      const date = parseDateCell(ambiguousDate, { ...defaults, dateOrder });
-      const example = date === null ? '' : formatCalendarDate(date, defaults.locale);
-      return { value: dateOrder, label: DATE_ORDER_LABELS[dateOrder], example };
-    }),
+    options: options.filter(({ example }, index) => examples.indexOf(example) === index),
   };
 }
 
 /** Returns what the user must still decide before the preview, or null. */
 export function getMappingError(mapping: Mapping): string | null {
   if (!findColumn(mapping, 'designName')) return 'Choose the column that holds the design names.';
-  const isDateOrderMissing = mapping.ambiguousDate !== null && mapping.dateOrder === null;
-  return isDateOrderMissing ? 'Choose whether the day or the month comes first.' : null;
+  const question = getDateQuestion(mapping);
+  if (question === null || mapping.dateOrder !== null) return null;
+  return question.options.some((option) => option.value === 'year-first')
+    ? 'Choose which part of the date comes first.'
+    : 'Choose whether the day or the month comes first.';
 }

@@ -1,6 +1,8 @@
 import { getDateQuestion, getMappingError } from '@silkfold/core/import/mappingText';
 
 import { convertCsv, openCsv, previewCsv } from './importSession';
+import { createFakeCoreServices } from '../../fakes/createFakeCoreServices';
+import { loadTestStores } from '../../utils/loadTestStores';
 
 function listTargets({ step }) {
   return step.mapping.columns.map((column) => column.target);
@@ -118,6 +120,39 @@ describe('the date order', () => {
     const { step } = await openCsv(`${AMBIGUOUS_CSV}\nCarpes,12/25/2019\nCiel,25/12/2019`);
 
     expect(getMappingError(step.mapping)).toBe('Choose whether the day or the month comes first.');
+  });
+});
+
+describe('in a region that writes the year first', () => {
+  async function openCsvInJapan(content) {
+    const region = { locale: 'ja-JP', regionCode: 'JP', currencyCode: 'JPY' };
+    return openCsv(content, await loadTestStores({ services: createFakeCoreServices({ region }) }));
+  }
+
+  it('asks whether 21/05/22 starts with its year or its day', async () => {
+    const { step } = await openCsvInJapan('Name,Date\nRose,21/05/22');
+
+    expect(getDateQuestion(step.mapping).options).toMatchObject([
+      { value: 'year-first', example: '2021年5月22日' },
+      { value: 'day-first', example: '2022年5月21日' },
+    ]);
+  });
+
+  it('applies year-first only to dates without a four-digit year', async () => {
+    const session = await openCsvInJapan('Name,Date\nRose,19/12/03\nPaon,22/05/2021');
+
+    session.setOptions({ dateOrder: 'year-first' });
+
+    expect(await previewFields(session)).toMatchObject([
+      { acquiredOn: '2019-12-03' },
+      { acquiredOn: '2021-05-22' },
+    ]);
+  });
+
+  it('does not ask when the last number is too short for a year', async () => {
+    const { step } = await openCsvInJapan('Name,Date\nRose,21/5/3');
+
+    expect(step.mapping).toMatchObject({ dateOrder: 'year-first', ambiguousDate: null });
   });
 });
 

@@ -19,6 +19,7 @@ it.each([
   'Saturday, May 22, 2021',
   '22. Mai 2021',
   '2021年5月22日',
+  '21年5月22日',
   '44338',
 ])('reads the date %s', async (text) => {
   expect(await convertCell('Date', text)).toMatchObject({ acquiredOn: '2021-05-22', notes: '' });

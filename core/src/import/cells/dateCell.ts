@@ -5,8 +5,7 @@ import { indexSpellings, splitWords } from './spellings';
 import { toCalendarDate } from '../../scarf/dates';
 import { MIN_YEAR } from '../../scarf/fields';
 
-export const DATE_ORDERS = ['day-first', 'month-first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
 const MONTH_BY_NAME = indexSpellings({
   '1': 'jan, january, janv, janvier, januar, gennaio, enero',
@@ -26,10 +25,11 @@ const FILLER_WORD_PATTERN =
   /^(st|nd|rd|th|er|of|de|[年月日]|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)$/;
 const TIME_OF_DAY_PATTERN = /(T|\s(at\s)?)\d{1,2}:\d{2}.*$/;
 const SERIAL_DATE_PATTERN = /^\d{5}(?=([.,]\d+)?$)/;
-const DAY_AND_MONTH_PATTERN = /^(\d{1,2})\D{1,3}(\d{1,2})\D{1,3}\d{2}/;
+const SHORT_DATE_PATTERN = /^\d{2}[./-] ?\d{1,2}[./-] ?\d{1,2}\b/;
+const DAY_AND_MONTH_PATTERN = /^(\d{1,2})[^\d年]{1,3}(\d{1,2})\D{1,3}\d{2}/;
 
 export interface DateOptions {
-  /** Applies only to a date that could be read either way. */
+  /** Applies only to a date that has several readings. */
   dateOrder: DateOrder | null;
   maxYear: number;
 }
@@ -39,7 +39,10 @@ export function parseDateCell(text: string, { dateOrder, maxYear }: DateOptions)
   const words = splitWords(expandCompactDate(text).replace(TIME_OF_DAY_PATTERN, '')).filter(
     (word) => !FILLER_WORD_PATTERN.test(word),
   );
-  const [yearText = '', monthText = '', dayText] = orderDateWords(words, dateOrder);
+  const isYearFirst =
+    text.includes('年') || (dateOrder === 'year-first' && SHORT_DATE_PATTERN.test(text));
+  const orderedWords = isYearFirst ? words : orderDateWords(words, dateOrder);
+  const [yearText = '', monthText = '', dayText] = orderedWords;
   if (words.length !== 3 || !/^(\d{2}|\d{4})$/.test(yearText)) return null;
 
   const year = expandYear(yearText, maxYear);
@@ -55,14 +58,32 @@ export function expandYear(yearText: string, maxYear: number): number {
   return yearText.length > 2 ? year : maxYear - ((maxYear - year) % 100);
 }
 
+/** Includes `year-first` only when `locale` writes dates that way, as in Japan. */
+export function listDateOrders(locale: string): DateOrder[] {
+  const sample = new Intl.DateTimeFormat(locale).format(new Date(2001, 11, 15));
+  return sample.startsWith('2001')
+    ? ['year-first', 'day-first', 'month-first']
+    : ['day-first', 'month-first'];
+}
+
 /** Returns the order that `values` prove, or else a value about which the user must be asked. */
 export function detectDateOrder(
   values: readonly string[],
-  maxYear: number,
+  { maxYear, locale }: { maxYear: number; locale: string },
 ): {
   dateOrder: DateOrder | null;
   ambiguousDate: string | null;
 } {
+  // Where "21/05/22" can start with its year, a first number over 12 proves nothing.
+  if (listDateOrders(locale).includes('year-first')) {
+    const shortDate = values.find((value) => hasYearFirstReading(value, maxYear));
+    if (shortDate) {
+      return parseDateCell(shortDate, { dateOrder: 'day-first', maxYear }) === null
+        ? { dateOrder: 'year-first', ambiguousDate: null }
+        : { dateOrder: null, ambiguousDate: shortDate };
+    }
+  }
+
   const provenOrders = new Set<DateOrder>();
   let ambiguousDate: string | null = null;
   for (const value of values) {
@@ -76,6 +97,12 @@ export function detectDateOrder(
   return dateOrder && provenOrders.size === 1
     ? { dateOrder, ambiguousDate: null }
     : { dateOrder: null, ambiguousDate };
+}
+
+function hasYearFirstReading(text: string, maxYear: number): boolean {
+  if (!SHORT_DATE_PATTERN.test(text)) return false;
+  const date = parseDateCell(text, { dateOrder: 'year-first', maxYear });
+  return date !== null && date !== parseDateCell(text, { dateOrder: 'day-first', maxYear });
 }
 
 /** Expands `YYYYMMDD`, and the count of days since 30 December 1899 that an unformatted date cell holds. */
@@ -94,6 +121,6 @@ function orderDateWords(words: readonly string[], dateOrder: DateOrder | null): 
   if (MONTH_BY_NAME.has(second) || Number(first) > 12 || Number(first) === Number(second)) {
     return [third, second, first];
   }
-  if (dateOrder === null) return [];
-  return dateOrder === 'day-first' ? [third, second, first] : [third, first, second];
+  if (dateOrder === 'day-first') return [third, second, first];
+  return dateOrder === 'month-first' ? [third, first, second] : [];
 }
