@@ -1,4 +1,5 @@
 import { CELL_READERS } from './cells/cellReaders';
+import { isInchHeader } from './cells/choiceCells';
 import { detectPriceLocale, parseCurrencyCell } from './cells/priceCell';
 import { findColumn, type ColumnTarget, type Mapping } from './mapping';
 import type { CsvRow } from './readCsvRows';
@@ -35,6 +36,7 @@ export function createRowConverter(mapping: Mapping): RowConverter {
     findColumn(mapping, 'priceMinor')?.values ?? [],
     defaults.locale,
   );
+  const isSizeInInches = isInchHeader(findColumn(mapping, 'size')?.header ?? '');
   const indexByTarget = new Map(columns.map((column) => [column.target, column.index]));
 
   function getCell(cells: readonly string[], target: ColumnTarget): string {
@@ -49,7 +51,7 @@ export function createRowConverter(mapping: Mapping): RowConverter {
       getCell(cells, 'currency') || mapping.currency,
       mapping.currency,
     );
-    const options = { maxYear: defaults.maxYear, dateOrder, locale, currency };
+    const options = { maxYear: defaults.maxYear, dateOrder, locale, currency, isSizeInInches };
     const fields = { ...DEFAULT_SCARF_FIELDS };
     const unparsedTargets: ColumnTarget[] = [];
     for (const name of READER_FIELD_NAMES) {

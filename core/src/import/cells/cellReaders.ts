@@ -9,7 +9,9 @@ import {
   type ScarfFields,
 } from '../../scarf/fields';
 
-type CellOptions = DateOptions & PriceOptions;
+const UNITLESS_SIZE_PATTERN = /^\d[\d.,x×* ]*$/i;
+
+type CellOptions = DateOptions & PriceOptions & { isSizeInInches: boolean };
 
 /** `hasRemainder` marks a cell that says more than the fields hold. */
 type CellReading = Partial<ScarfFields> & { hasRemainder?: boolean };
@@ -23,9 +25,10 @@ export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
   designer: (text) => (isShortText(text) ? { designer: text } : null),
   source: (text) => (isShortText(text) ? { source: text } : null),
   notes: (text) => ({ notes: text }),
-  size(text) {
-    const size = parseSizeCell(text);
-    return size ? { size } : readOtherSize(text);
+  size(text, { isSizeInInches }) {
+    const sizeText = isSizeInInches && UNITLESS_SIZE_PATTERN.test(text) ? `${text} in` : text;
+    const size = parseSizeCell(sizeText);
+    return size ? { size } : readOtherSize(sizeText);
   },
   sizeOther: (text, _, { size, sizeOther }) =>
     (size ?? 'other') === 'other' && sizeOther === null ? readOtherSize(text) : null,

@@ -58,6 +58,12 @@ export function parseStatusCell(text: string): ScarfStatus | null {
   return STATUS_BY_SPELLING.get(splitWords(text).join('')) ?? null;
 }
 
+/** Returns whether a header such as "Size (in)" gives inches as the unit of its column. */
+export function isInchHeader(header: string): boolean {
+  const text = normalizeSearchText(header);
+  return /"|\binch|\bins?\W*$/.test(text) && !text.includes('cm');
+}
+
 export function parseSizeCell(text: string): ScarfSize | null {
   const measurement = normalizeSearchText(text).replace(/[.,]0+\b|carre|square|cms?\.?/g, '');
   const unitless = measurement.replace(INCH_UNIT_PATTERN, '');
