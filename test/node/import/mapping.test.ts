@@ -168,6 +168,15 @@ it.each([
   expect(step.groups.invalid).toMatchObject([{ rowNumber: 3, problem }]);
 });
 
+it.each(['Total spent:', 'Total général :', 'Summe', 'Gesamt', '合計'])(
+  'lists the row "%s" as a total',
+  async (label) => {
+    const { step } = await previewCsv(`Name,Price\nTotal Eclipse,20\n${label},20`);
+
+    expect(step.groups.invalid).toMatchObject([{ rowNumber: 3, problem: 'total-row' }]);
+  },
+);
+
 it('keeps an over-long name in the notes when the row is named', async () => {
   const longName = 'x'.repeat(121);
   const session = await previewCsv(`Name\n${longName}`);
