@@ -35,6 +35,7 @@ const FIELD_BY_HEADER = indexSpellings<CsvColumnName>({
 });
 const HEADER_SPELLINGS = [...FIELD_BY_HEADER.keys()];
 const UNIT_WORDS = ['in', 'en', 'cm', 'inches'];
+const BRACKETED_TEXT_PATTERN = /[([（].*?[)\]）]/g;
 const MAX_HEADER_LENGTH = 80;
 
 interface HeaderMatch {
@@ -46,11 +47,19 @@ interface HeaderMatch {
 /** Finds the field that `header` names, ignoring case, accents, punctuation and units. */
 export function matchHeader(header: string): HeaderMatch | null {
   if (header.length > MAX_HEADER_LENGTH) return null;
-  const spelling = splitWords(header.replace(/[([].*?[)\]]/g, ''))
+  // Text in brackets can change the meaning, as in "Price (retail)", so a match without it ranks last.
+  return (
+    matchSpelling(header, 0) ??
+    matchSpelling(header.replace(BRACKETED_TEXT_PATTERN, ''), HEADER_SPELLINGS.length)
+  );
+}
+
+function matchSpelling(text: string, rankOffset: number): HeaderMatch | null {
+  const spelling = splitWords(text)
     .filter((word) => !UNIT_WORDS.includes(word) && !isCurrencyCode(word.toUpperCase()))
     .join('');
   const field = FIELD_BY_HEADER.get(spelling);
-  return field ? { field, rank: HEADER_SPELLINGS.indexOf(spelling) } : null;
+  return field ? { field, rank: rankOffset + HEADER_SPELLINGS.indexOf(spelling) } : null;
 }
 
 export function countKnownHeaders(cells: readonly string[]): number {

@@ -24,6 +24,12 @@ it('suggests the closer header when two name one field', async () => {
   ]);
 });
 
+it('suggests the header whose bracketed text also names the field', async () => {
+  const session = await openCsv('Name,Price (retail),Price (paid)\nRose,500,300');
+
+  expect(listTargets(session)).toEqual(['designName', 'labelledNote', 'priceMinor']);
+});
+
 it('does not suggest a date or price field for a column of words', async () => {
   const session = await openCsv('Name,Bought,Cost\nRose,New,cheap');
 

@@ -48,12 +48,16 @@ it.each([
   expect(await convertCell('Price', text)).toMatchObject({ priceMinor, currency, notes: '' });
 });
 
-it.each(['Price (€)', 'price_eur', 'Price in EUR'])(
+it.each(['Price (€)', 'price_eur', 'Price in EUR', 'Price€', 'Price（EUR）'])(
   'takes the currency from the header %s',
   async (header) => {
     expect(await convertCell(header, '285')).toMatchObject({ priceMinor: 28500, currency: 'EUR' });
   },
 );
+
+it('does not read "all in" in a header as a currency code', async () => {
+  expect((await convertCell('Price (all in)', '285')).currency).toBe('GBP');
+});
 
 it('reads a dollar sign as the dollar in the currency column', async () => {
   expect(await convertCell('Price\tCurrency', '$20\taud')).toMatchObject({

@@ -60,7 +60,11 @@ export function parseCurrencyCell(text: string, expectedCurrency: string | null)
 
 /** Returns the currency in a header such as "Price (€)" or "cost_usd". */
 export function findHeaderCurrency(header: string, expectedCurrency: string): string | null {
-  const words = header.split(/[\s()[\]_,/-]+/);
+  const words = header
+    // ALL is also a currency code.
+    .replace(/\ball[ -]in/i, '')
+    .replace(/[€£円]/, ' $& ')
+    .split(/[\s()（）[\]_,/-]+/);
   return words.map((word) => parseCurrencyCell(word, expectedCurrency)).find(Boolean) ?? null;
 }
 
