@@ -8,6 +8,7 @@ import {
   type ScarfFieldName,
   type ScarfFields,
 } from '../../scarf/fields';
+import { normalizeDigits } from '../../utils/normalizeDigits';
 
 const UNITLESS_SIZE_PATTERN = /^\d[\d.,x×* ]*$/i;
 
@@ -34,7 +35,8 @@ export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
     (size ?? 'other') === 'other' && sizeOther === null ? readOtherSize(text) : null,
   material(text) {
     const material = parseMaterialCell(text);
-    return material && { material, hasRemainder: /\d/.test(text.replace('100', '')) };
+    const hasRemainder = /\d|blend/i.test(normalizeDigits(text).replace('100', ''));
+    return material && { material, hasRemainder };
   },
   year(text, { maxYear }) {
     // A number format can write 2005 as "2,005" or "2005.0".
@@ -42,7 +44,7 @@ export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
     const year = Number(`${thousands}${rest}`);
     return year >= MIN_YEAR && year <= maxYear ? { year } : null;
   },
-  season: readSeason,
+  season: (text, options, fields) => readSeason(normalizeDigits(text), options, fields),
   status(text) {
     const status = parseStatusCell(text);
     return status && { status };
