@@ -85,11 +85,13 @@ describe('without a recognised header', () => {
   });
 
   it('uses the first row as the header on request', async () => {
-    const session = await openCsv('名前,色\n桜,赤');
+    const session = await openCsv('Nazwa,Kolor\nRóża,Czerwony');
 
     session.setHasHeaderRow(true);
 
-    expect(await previewFields(session)).toMatchObject([{ designName: '桜', notes: '色: 赤' }]);
+    expect(await previewFields(session)).toMatchObject([
+      { designName: 'Róża', notes: 'Kolor: Czerwony' },
+    ]);
   });
 });
 

@@ -40,7 +40,8 @@ export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
   },
   year(text, { maxYear }) {
     // A number format can write 2005 as "2,005" or "2005.0".
-    const [, thousands, rest] = /^(\d)[.,'’\s]?(\d{3})(?:[.,]0+)?$/.exec(text) ?? [];
+    const [, thousands, rest] =
+      /^(\d)[.,'’\s]?(\d{3})(?:[.,]0+|年)?$/.exec(normalizeDigits(text)) ?? [];
     const year = Number(`${thousands}${rest}`);
     return year >= MIN_YEAR && year <= maxYear ? { year } : null;
   },

@@ -21,8 +21,13 @@ const MONTH_BY_NAME = indexSpellings({
   '11': 'nov, november, novembre, noviembre',
   '12': 'dec, december, decembre, dez, dezember, dicembre, diciembre',
 });
-const FILLER_WORD_PATTERN =
-  /^(st|nd|rd|th|er|of|de|[年月日]|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)$/;
+const FILLER_WORD_PATTERNS = [
+  /^(st|nd|rd|th|er|of|de)$/,
+  /^(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?$/,
+  /^((lun|mar|mercre|jeu|vendre|same)di|dimanche)$/,
+  /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch)$/,
+  /^[年月日火水木金土曜]+$/,
+];
 const TIME_OF_DAY_PATTERN = /(T|\s(at\s)?)\d{1,2}:\d{2}.*$/;
 const SERIAL_DATE_PATTERN = /^\d{5}(?=([.,]\d+)?$)/;
 const SHORT_DATE_PATTERN = /^\d{2}[./-] ?\d{1,2}[./-] ?\d{1,2}\b/;
@@ -37,7 +42,7 @@ export interface DateOptions {
 /** Returns `text` as `YYYY-MM-DD`, or null unless it gives an existing day, month and year. */
 export function parseDateCell(text: string, { dateOrder, maxYear }: DateOptions): string | null {
   const words = splitWords(expandCompactDate(text).replace(TIME_OF_DAY_PATTERN, '')).filter(
-    (word) => !FILLER_WORD_PATTERN.test(word),
+    (word) => !FILLER_WORD_PATTERNS.some((pattern) => pattern.test(word)),
   );
   const isYearFirst =
     text.includes('年') || (dateOrder === 'year-first' && SHORT_DATE_PATTERN.test(text));

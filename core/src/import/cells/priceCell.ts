@@ -35,6 +35,8 @@ const CURRENCIES_BY_SHARED_SIGN = new Map([
   ['¥', ['CNY']],
   ['KR', ['DKK', 'ISK', 'NOK', 'SEK']],
   ['FR', ['CHF']],
+  // Japanese and Korean Windows store their currency sign as a backslash.
+  ['\\', ['JPY', 'KRW']],
 ]);
 const MAX_PRICE_LENGTH = 40;
 const PRICE_PATTERN = /^(\D*?)((?:\B[.,])?\d(?:.*\d)?)(?:[.,][-–]+)?(\D*)$/;
