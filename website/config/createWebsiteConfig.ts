@@ -17,6 +17,8 @@ export function createWebsiteConfig(backendOrigins: readonly string[]): UserConf
     build: {
       // The policy allows no font in a data URI.
       assetsInlineLimit: 0,
+      // Vite does not request a page's stylesheet again after it has failed to load.
+      cssCodeSplit: false,
       sourcemap: 'hidden',
       rolldownOptions: {
         output: {

@@ -24,3 +24,20 @@ for (const [title, runScenario] of Object.entries(PAGE_SCENARIOS)) {
     await runScenario({ page, signIn, inspectPage });
   });
 }
+
+test('operates the account menu by keyboard and returns the focus to it', async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  const accountButton = page.getByRole('button', { name: 'Account' });
+  await accountButton.press('Enter');
+  await expect(page.getByRole('menuitem', { name: 'Settings' })).toBeFocused();
+
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alertdialog', { name: 'Sign out?' })).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await expect(accountButton).toBeFocused();
+});

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { readSignInCode } from '../../../runner/testBackend';
 
@@ -29,8 +29,9 @@ export function getSyncPill(page: Page) {
   return page.getByTitle('Sync now');
 }
 
+/** A pull's duration depends on the collection's size, so only the test's own timeout applies. */
 export function waitForSync(page: Page) {
-  return expect(getSyncPill(page)).toHaveText(/^Synced/, { timeout: 60_000 });
+  return expect(getSyncPill(page)).toHaveText(/^Synced/, { timeout: test.info().timeout });
 }
 
 export async function syncNow(page: Page) {

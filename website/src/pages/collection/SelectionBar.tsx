@@ -1,6 +1,6 @@
+import { describeSelection, getSelectAllAction } from '@silkfold/core/collection/selection';
 import { setStatusWithUndo } from '@silkfold/core/collection/undoableChanges';
 import { SCARF_STATUSES, type ScarfStatus } from '@silkfold/core/scarf/fields';
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { close, pricetagOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 
@@ -20,7 +20,7 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
   const { collection } = useStores();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isEmpty = selectedEntries.length === 0;
-  const isAllSelected = !isEmpty && selectedEntries.length === visibleEntries.length;
+  const selectAllAction = getSelectAllAction(visibleEntries, selectedEntries);
 
   useShortcuts({ Escape: endSelection, 'Mod+a': () => selectEntries(visibleEntries) });
 
@@ -39,14 +39,10 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
       <div className={styles.group}>
         <IconButton icon={close} label="Stop selecting" variant="text" onClick={endSelection} />
         <p role="status" className={styles.count}>
-          {formatNumber(selectedEntries.length)} selected
+          {describeSelection(selectedEntries)}
         </p>
-        <Button
-          variant="text"
-          size="small"
-          onClick={() => selectEntries(isAllSelected ? [] : visibleEntries)}
-        >
-          {isAllSelected ? 'Select none' : 'Select all'}
+        <Button variant="text" size="small" onClick={() => selectEntries(selectAllAction.entries)}>
+          {selectAllAction.label}
         </Button>
       </div>
       <div className={styles.actions}>

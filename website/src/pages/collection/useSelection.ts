@@ -1,9 +1,13 @@
+import {
+  getSelectedEntries,
+  toggleSelectedId,
+  type SelectedIds,
+} from '@silkfold/core/collection/selection';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { useMemo, useState } from 'react';
 
 export interface Selection {
   isActive: boolean;
-  /** Only visible scarves count, so an action never changes one that is hidden or locked. */
   selectedEntries: readonly ScarfEntry[];
   isSelected: (id: string) => boolean;
   /** With `isRange`, also applies the change to every scarf back to the previously toggled one. */
@@ -13,39 +17,39 @@ export interface Selection {
   endSelection: () => void;
 }
 
-interface SelectionState {
-  ids: ReadonlySet<string>;
-  anchorId: string | null;
-}
-
 export function useSelection(visibleEntries: readonly ScarfEntry[]): Selection {
-  const [state, setState] = useState<SelectionState | null>(null);
+  const [selectedIds, setSelectedIds] = useState<SelectedIds>(null);
+  const [anchorId, setAnchorId] = useState<string | null>(null);
   const selectedEntries = useMemo(
-    () => (state ? visibleEntries.filter((entry) => state.ids.has(entry.id)) : []),
-    [visibleEntries, state],
+    () => getSelectedEntries(visibleEntries, selectedIds),
+    [visibleEntries, selectedIds],
   );
 
+  function setSelection(ids: SelectedIds, toggledId: string | null = null): void {
+    setSelectedIds(ids);
+    setAnchorId(toggledId);
+  }
+
   function toggleEntry(id: string, isRange: boolean): void {
-    const visibleIds = visibleEntries.map((entry) => entry.id);
-    const index = visibleIds.indexOf(id);
-    const anchorIndex = isRange && state?.anchorId ? visibleIds.indexOf(state.anchorId) : -1;
-    const toggledIds =
-      anchorIndex < 0
-        ? [id]
-        : visibleIds.slice(Math.min(index, anchorIndex), Math.max(index, anchorIndex) + 1);
-    const ids = new Set(state?.ids);
-    const wasSelected = ids.has(id);
-    toggledIds.forEach((toggledId) => (wasSelected ? ids.delete(toggledId) : ids.add(toggledId)));
-    setState({ ids, anchorId: id });
+    const rangeIds = isRange && anchorId ? listIdsBetween(visibleEntries, anchorId, id) : [];
+    setSelection(toggleSelectedId(selectedIds, id, rangeIds), id);
   }
 
   return {
-    isActive: state !== null,
+    isActive: selectedIds !== null,
     selectedEntries,
-    isSelected: (id) => state?.ids.has(id) ?? false,
+    isSelected: (id) => selectedIds?.has(id) ?? false,
     toggleEntry,
-    selectEntries: (entries) =>
-      setState({ ids: new Set(entries.map((entry) => entry.id)), anchorId: null }),
-    endSelection: () => setState(null),
+    selectEntries: (entries) => setSelection(new Set(entries.map((entry) => entry.id))),
+    endSelection: () => setSelection(null),
   };
+}
+
+/** Includes both ends. Returns none when `entries` lacks `anchorId`. */
+function listIdsBetween(entries: readonly ScarfEntry[], anchorId: string, id: string): string[] {
+  const ids = entries.map((entry) => entry.id);
+  const anchorIndex = ids.indexOf(anchorId);
+  if (anchorIndex < 0) return [];
+  const index = ids.indexOf(id);
+  return ids.slice(Math.min(index, anchorIndex), Math.max(index, anchorIndex) + 1);
 }
