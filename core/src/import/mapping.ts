@@ -1,4 +1,4 @@
-import { detectDateOrder, parseDateCell, type DateOrder } from './cells/dateCell';
+import { detectDateOrder, listDateOrders, parseDateCell, type DateOrder } from './cells/dateCell';
 import { findHeaderCurrency, lacksDefiniteCurrency } from './cells/priceCell';
 import { matchHeader } from './headers';
 import type { CsvColumn, CsvTable } from './table';
@@ -108,8 +108,8 @@ function hasFittingValue(
 ): boolean {
   if (field === 'priceMinor') return column.values.some((value) => /\d/.test(value));
   if (field !== 'acquiredOn') return true;
-  const options = { ...defaults, dateOrder: 'day-first' } as const;
-  return column.values
-    .slice(0, CHECKED_VALUE_COUNT)
-    .some((value) => parseDateCell(value, options) !== null);
+  const values = column.values.slice(0, CHECKED_VALUE_COUNT);
+  return listDateOrders(defaults.locale).some((dateOrder) =>
+    values.some((value) => parseDateCell(value, { ...defaults, dateOrder }) !== null),
+  );
 }
