@@ -11,6 +11,7 @@ jest.mock('expo-image-manipulator', () => ({
 function createTestEncoder(sourceSize, { isDiskFull = false } = {}) {
   const liveObjects = new Set();
   const cacheFiles = new Map();
+  const reductionFactors = [];
 
   function createSharedObject(members) {
     const sharedObject = { ...members, release: () => liveObjects.delete(sharedObject) };
@@ -32,6 +33,7 @@ function createTestEncoder(sourceSize, { isDiskFull = false } = {}) {
     let size = sourceSize;
     const context = createSharedObject({
       resize(targetSize) {
+        reductionFactors.push(size.width / targetSize.width);
         size = targetSize;
         return context;
       },
@@ -47,7 +49,7 @@ function createTestEncoder(sourceSize, { isDiskFull = false } = {}) {
       if (!cacheFiles.delete(uri)) throw new Error(`File "${uri}" does not exist`);
     },
   });
-  return { encoder, liveObjects, cacheFiles };
+  return { encoder, liveObjects, cacheFiles, reductionFactors };
 }
 
 it('encodes a 2048 px JPEG and a 400 px thumbnail at quality 0.85', async () => {
@@ -59,6 +61,14 @@ it('encodes a 2048 px JPEG and a 400 px thumbnail at quality 0.85', async () => 
     bytes: { width: 1536, height: 2048, format: 'jpeg', compress: 0.85 },
     thumbnailBytes: { width: 300, height: 400, format: 'jpeg', compress: 0.85 },
   });
+});
+
+it('reduces a 50-megapixel photo by at most half in each resize', async () => {
+  const { encoder, reductionFactors } = createTestEncoder({ width: 8160, height: 6120 });
+
+  await encoder.encodePhoto('file:///source.jpg');
+
+  expect(Math.max(...reductionFactors)).toBe(2);
 });
 
 it('does not enlarge a small image', async () => {

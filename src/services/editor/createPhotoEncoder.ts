@@ -1,5 +1,5 @@
 import { encodePhotoVariants, type PhotoEncoder } from '@silkfold/core/editor/importPhoto';
-import { fitImageSize, PHOTO_JPEG_QUALITY } from '@silkfold/core/scarf/photos';
+import { fitImageSize, PHOTO_JPEG_QUALITY, type ImageSize } from '@silkfold/core/scarf/photos';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { renderImage } from '../renderImage';
@@ -18,7 +18,7 @@ export function createPhotoEncoder(temporaryFiles: TemporaryFiles): PhotoEncoder
   }
 
   async function encodeJpeg(original: ImageRef, maxEdge: number): Promise<Uint8Array> {
-    const image = await renderImage(original, fitImageSize(original, maxEdge));
+    const image = await renderImage(original, ...listResizeSteps(original, maxEdge));
     const { uri } = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })
       .finally(() => image.release());
@@ -33,4 +33,14 @@ export function createPhotoEncoder(temporaryFiles: TemporaryFiles): PhotoEncoder
     },
     releaseSource: deleteTemporaryFile,
   };
+}
+
+/** Android resizes bilinearly, which aliases a fine pattern in any step that more than halves it. */
+function listResizeSteps(size: ImageSize, maxEdge: number): ImageSize[] {
+  const halvedEdge = Math.ceil(Math.max(size.width, size.height) / 2);
+  const steps: ImageSize[] = [];
+  for (let edge = halvedEdge; edge > maxEdge; edge = Math.ceil(edge / 2)) {
+    steps.push(fitImageSize(size, edge));
+  }
+  return [...steps, fitImageSize(size, maxEdge)];
 }
