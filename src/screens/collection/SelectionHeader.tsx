@@ -1,4 +1,4 @@
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { describeSelection, getSelectAllAction } from '@silkfold/core/collection/selection';
 import type { ReactNode } from 'react';
 
 import { useSelectedEntries, type Selection } from './useSelection';
@@ -10,9 +10,9 @@ import { useQueryStore } from '../../hooks/useStores';
 
 export function SelectionHeader({ selection }: { selection: Selection }): ReactNode {
   const visibleEntries = useQueryStore((state) => state.visibleEntries);
-  const selectedCount = useSelectedEntries(selection).length;
-  const isAllSelected = selectedCount > 0 && selectedCount === visibleEntries.length;
-  const title = `${formatNumber(selectedCount)} selected`;
+  const selectedEntries = useSelectedEntries(selection);
+  const selectAllAction = getSelectAllAction(visibleEntries, selectedEntries);
+  const title = describeSelection(selectedEntries);
   useAnnouncement(title);
   return (
     <StackHeader
@@ -20,10 +20,10 @@ export function SelectionHeader({ selection }: { selection: Selection }): ReactN
       left={<IconButton icon="close" label="Stop selecting" onPress={selection.endSelection} />}
       right={
         <Button
-          label={isAllSelected ? 'Select none' : 'Select all'}
+          label={selectAllAction.label}
           variant="text"
           isCompact
-          onPress={() => selection.selectEntries(isAllSelected ? [] : visibleEntries)}
+          onPress={() => selection.selectEntries(selectAllAction.entries)}
         />
       }
     />

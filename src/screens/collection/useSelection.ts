@@ -1,4 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import {
+  getSelectedEntries,
+  toggleSelectedId,
+  type SelectedIds,
+} from '@silkfold/core/collection/selection';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,8 +13,7 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useQueryStore } from '../../hooks/useStores';
 
 export interface Selection {
-  /** Null outside selection mode. */
-  selectedIds: ReadonlySet<string> | null;
+  selectedIds: SelectedIds;
   /** Also enters selection mode. */
   toggleScarf: (scarfId: string) => void;
   selectEntries: (entries: readonly ScarfEntry[]) => void;
@@ -18,18 +22,14 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const { playHaptic } = useServices();
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [selectedIds, setSelectedIds] = useState<SelectedIds>(null);
 
   const toggleScarf = useCallback(
     (scarfId: string) => {
       playHaptic('selection');
       // The search keyboard would cover the selection's actions.
       Keyboard.dismiss();
-      setSelectedIds((previousIds) => {
-        const ids = new Set(previousIds);
-        if (!ids.delete(scarfId)) ids.add(scarfId);
-        return ids;
-      });
+      setSelectedIds((previousIds) => toggleSelectedId(previousIds, scarfId));
     },
     [playHaptic],
   );
@@ -45,8 +45,7 @@ export function useSelection(): Selection {
   };
 }
 
-/** Only visible scarves count, so an action never changes one that is filtered out or locked. */
 export function useSelectedEntries({ selectedIds }: Selection): readonly ScarfEntry[] {
   const visibleEntries = useQueryStore((state) => state.visibleEntries);
-  return visibleEntries.filter((entry) => selectedIds?.has(entry.id));
+  return getSelectedEntries(visibleEntries, selectedIds);
 }
