@@ -12,7 +12,7 @@ import {
 import { toSingleLine } from '../scarf/formValidation';
 
 const READER_FIELD_NAMES = Object.keys(CELL_READERS) as ScarfFieldName[];
-const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|n\.a\.|null)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—]+|[=_`]{3,}|#?n\/a|n\.a\.|null)$/i;
 const TOTAL_PATTERN =
   /^((grand |sub-?|sous-)?total[es]?( (spent|paid|cost|value|général))?|gesamt|(gesamt)?summe|[合総小]計)\s?:?$/i;
 

@@ -176,6 +176,12 @@ it.each([
   expect(step.groups.invalid).toMatchObject([{ rowNumber: 3, problem }]);
 });
 
+it.each(['=====', '```'])('does not import the divider row %s as a scarf', async (line) => {
+  const { step } = await previewCsv(`Name,Price\nRose,20\n${line}`);
+
+  expect(step.groups.ready).toMatchObject([{ rowNumber: 2 }]);
+});
+
 it.each(['Total spent:', 'Total général :', 'Summe', 'Gesamt', '合計'])(
   'lists the row "%s" as a total',
   async (label) => {
