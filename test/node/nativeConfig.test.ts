@@ -1,3 +1,4 @@
+import { COLORS } from '@silkfold/core/theme/tokens';
 import { execFileSync } from 'node:child_process';
 
 import packageManifest from '../../package.json';
@@ -29,6 +30,22 @@ describe('the generated Android configuration', () => {
 
   it('opts out of the system backup', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it.each([
+    ['light', android.colors],
+    ['dark', android.colorsNight],
+  ])('defines colorAccent as the %s primary colour', (colorScheme, { resources }) => {
+    expect(resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: COLORS[colorScheme].primary,
+    });
+  });
+
+  it('applies colorAccent to the app theme', () => {
+    const theme = android.styles.resources.style.find((style) => style.$.name === 'AppTheme');
+
+    expect(theme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
   });
 
   it('requests only the camera, the network and vibration', () => {
