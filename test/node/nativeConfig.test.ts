@@ -48,6 +48,13 @@ describe('the generated Android configuration', () => {
     expect(theme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
   });
 
+  it('keeps the layout left-to-right in every system language', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   it('requests only the camera, the network and vibration', () => {
     const permissionNames = manifest['uses-permission']
       .filter((permission) => permission.$['tools:node'] !== 'remove')
