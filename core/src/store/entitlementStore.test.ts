@@ -124,6 +124,17 @@ describe('a purchase on this device', () => {
     });
   });
 
+  it('reports no refusal once the account has Premium from another source', async () => {
+    const device = await createPurchasingDevice();
+    device.server.claimEntitlement.mockRejectedValue(new BackendError('purchase-already-claimed'));
+    await signIn(device);
+    device.server.readEntitlement.mockResolvedValue(serverEntitlement);
+
+    await device.getState().syncEntitlement();
+
+    expect(device.getState()).toMatchObject({ isOnAccount: true, claimRefusal: null });
+  });
+
   it('stays after sign-out', async () => {
     const device = await createPurchasingDevice();
     await signIn(device);
@@ -131,6 +142,38 @@ describe('a purchase on this device', () => {
     device.getState().setSignedInUser(null);
 
     expect(device.getState().isPremium).toBe(true);
+  });
+});
+
+describe('a refund that the store reports to a signed-in device', () => {
+  async function createRefundedDevice() {
+    const device = await createPurchasingDevice();
+    const { purchase } = device.billing.getState();
+    device.billing.setState({ purchase: { ...purchase, isPremium: false } });
+    await device.getState().recheckPurchase();
+    return { ...device, purchase };
+  }
+
+  it('ends Premium on the account that claimed the purchase', async () => {
+    const device = await createRefundedDevice();
+    device.server.readEntitlement.mockResolvedValue(device.purchase);
+    device.server.claimEntitlement.mockResolvedValue({ ...device.purchase, isPremium: false });
+
+    await signIn(device);
+
+    expect(device.getState()).toMatchObject({ isPremium: false, hasEnded: true });
+  });
+
+  it('sends no claim when the account has a different product', async () => {
+    const device = await createRefundedDevice();
+    device.server.readEntitlement.mockResolvedValue({
+      ...serverEntitlement,
+      productId: 'operator-grant',
+    });
+
+    await signIn(device);
+
+    expect(device.server.claimEntitlement).not.toHaveBeenCalled();
   });
 });
 

@@ -28,7 +28,7 @@ export interface EntitlementState {
   isOnAccount: boolean;
   /** True when a known entitlement has expired or been revoked, and no other is active. */
   hasEnded: boolean;
-  /** Why the server refused to attach this device's purchase to the account. */
+  /** Why the server refused to attach this device's purchase to an account that lacks Premium. */
   claimRefusal: ClaimRefusal | null;
   loadEntitlements: () => Promise<void>;
   /** Rejects with BillingError. */
@@ -48,6 +48,7 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
   const storedValue = createStoredValue(storage, 'entitlements', storedEntitlementsSchema);
   let entitlements: StoredEntitlements = { deviceEntitlement: null, account: null };
   let signedInUserId: string | null = null;
+  let claimRefusal: ClaimRefusal | null = null;
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -60,10 +61,12 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     );
     const activeEntitlement =
       knownEntitlements.find((entitlement) => isEntitlementActive(entitlement, time)) ?? null;
+    const isOnAccount = isEntitlementActive(accountEntitlement, time);
     store.setState({
       activeEntitlement,
       isPremium: activeEntitlement !== null,
-      isOnAccount: isEntitlementActive(accountEntitlement, time),
+      isOnAccount,
+      claimRefusal: isOnAccount ? null : claimRefusal,
       hasEnded: activeEntitlement === null && knownEntitlements.length > 0,
     });
 
@@ -86,7 +89,7 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
   }
 
   async function acceptPurchase(deviceEntitlement: Entitlement): Promise<void> {
-    store.setState({ claimRefusal: null });
+    claimRefusal = null;
     await updateEntitlements({ deviceEntitlement });
     void syncEntitlement();
   }
@@ -99,13 +102,15 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
       await updateEntitlements({ account: entitlement && { userId, entitlement } });
   }
 
-  function getUnclaimedPurchase(): Entitlement | null {
-    const { isOnAccount, claimRefusal } = store.getState();
-    const isClaimable =
-      !isOnAccount &&
-      claimRefusal === null &&
-      isEntitlementActive(entitlements.deviceEntitlement, getTime());
-    return isClaimable ? entitlements.deviceEntitlement : null;
+  function getPurchaseToClaim(): Entitlement | null {
+    const { deviceEntitlement, account } = entitlements;
+    const { isOnAccount } = store.getState();
+    if (deviceEntitlement === null || claimRefusal !== null) return null;
+    if (isEntitlementActive(deviceEntitlement, getTime()))
+      return isOnAccount ? null : deviceEntitlement;
+    // The server learns of a refund only by verifying the account's purchase again.
+    const isSameProduct = account?.entitlement.productId === deviceEntitlement.productId;
+    return isOnAccount && isSameProduct ? account.entitlement : null;
   }
 
   async function syncEntitlement(failureCount = 0): Promise<void> {
@@ -114,7 +119,7 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     if (backend === null || userId === null) return;
     try {
       await acceptServerAnswer(userId, await backend.entitlements.readEntitlement(userId));
-      const purchase = userId === signedInUserId ? getUnclaimedPurchase() : null;
+      const purchase = userId === signedInUserId ? getPurchaseToClaim() : null;
       if (purchase)
         await acceptServerAnswer(
           userId,
@@ -124,7 +129,8 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
       if (userId !== signedInUserId) return;
       const reason = getBackendErrorReason(error);
       if (reason === 'invalid-purchase' || reason === 'purchase-already-claimed') {
-        store.setState({ claimRefusal: reason });
+        claimRefusal = reason;
+        publishState();
       } else {
         clearTimeout(retryTimer);
         retryTimer = setTimeout(
@@ -162,7 +168,7 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
       if (userId === signedInUserId) return;
       signedInUserId = userId;
       clearTimeout(retryTimer);
-      store.setState({ claimRefusal: null });
+      claimRefusal = null;
       void updateEntitlements(userId === null ? { account: null } : {});
     },
     cancelTimers() {
