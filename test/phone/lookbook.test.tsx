@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { renderSyncedApp } from '../utils/collectionScreen';
 import { enterText, pressButton, pressControl, renderApp } from '../utils/renderApp';
 import { createTestEntries, createTestEntry } from '../utils/testEntries';
 
@@ -64,6 +65,27 @@ it('opens from Detail at that scarf', async () => {
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Open in lookbook' })[0]);
 
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+});
+
+it('stays on the first scarf when a sync inserts another before it', async () => {
+  const newerEntry = createTestEntry({ acquiredOn: '2026-01-01', deletedAt: Date.now() });
+  const { syncRemoteChange } = await renderSyncedApp([...createTestEntries(2), newerEntry]);
+  await pressControl('radio', 'Lookbook');
+
+  await syncRemoteChange((collection) => collection.restoreScarves([newerEntry.id]));
+
+  expect(screen.getByLabelText('Page')).toHaveAccessibilityValue({ text: '2 of 3' });
+});
+
+it('moves to the next scarf when a sync deletes the one opened from Detail', async () => {
+  const entries = createTestEntries(4);
+  const { syncRemoteChange } = await renderSyncedApp(entries);
+  await pressButton(/^Scarf 3/);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Open in lookbook' })[0]);
+
+  await syncRemoteChange((collection) => collection.deleteScarves([entries[2].id]));
+
+  expect(await findPage('Scarf 4')).toBeOnTheScreen();
 });
 
 it('ends with the locked count for a free user', async () => {

@@ -1,5 +1,5 @@
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { BlurredBackdrop } from './BlurredBackdrop';
 import { Filmstrip } from './Filmstrip';
@@ -8,24 +8,17 @@ import { LookbookHeader } from './LookbookHeader';
 import { Pager } from './Pager';
 import { ScarfPage } from './ScarfPage';
 import { useLookbookResult } from './useLookbookResult';
+import { usePaging } from './usePaging';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenContent } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function LookbookScreen({ navigation, route }: RootScreenProps<'Lookbook'>): ReactNode {
-  const { visibleEntries: entries, lockedCount } = useLookbookResult(route.params?.scarfId);
-  const pageCount = entries.length + (lockedCount > 0 ? 1 : 0);
-
-  // The id keeps the same scarf on screen when a sync reorders the set; the index applies once it is gone.
-  const [selection, setSelection] = useState({ scarfId: route.params?.scarfId, index: 0 });
-  const scarfIndex = entries.findIndex((entry) => entry.id === selection.scarfId);
-  const pageIndex = scarfIndex >= 0 ? scarfIndex : Math.min(selection.index, pageCount - 1);
-  const currentEntry = entries[pageIndex];
-
-  function selectPage(index: number): void {
-    if (index >= 0 && index < pageCount) setSelection({ scarfId: entries[index]?.id, index });
-  }
+  const result = useLookbookResult(route.params?.scarfId);
+  const paging = usePaging(result, route.params?.scarfId);
+  const { visibleEntries: entries, lockedCount } = result;
+  const currentEntry = entries[paging.pageIndex];
 
   function renderPage(index: number): ReactNode {
     const entry = entries[index];
@@ -36,12 +29,11 @@ export function LookbookScreen({ navigation, route }: RootScreenProps<'Lookbook'
     );
   }
 
-  const paging = { pageIndex, pageCount, onSelectPage: selectPage };
   return (
     <Screen>
       <BlurredBackdrop photo={currentEntry ? getCoverPhoto(currentEntry) : null} />
       <LookbookHeader {...paging} scarfId={currentEntry?.id} scarfCount={entries.length} />
-      {pageCount > 0 ? (
+      {paging.pageCount > 0 ? (
         <>
           <Pager {...paging} renderPage={renderPage} />
           <Filmstrip {...paging} entries={entries} />
