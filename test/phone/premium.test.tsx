@@ -1,3 +1,4 @@
+import { BillingError } from '@silkfold/core/premium/billing';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
@@ -53,6 +54,15 @@ it.each([
 
 it('says when the store is unavailable', async () => {
   await openPremium({ outcome: 'store-unavailable' });
+
+  expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();
+});
+
+it('reports a failed price request as an unavailable store, not as a failed payment', async () => {
+  const services = createFakeAppServices();
+  jest.spyOn(services.billing, 'getOffer').mockRejectedValue(new BillingError('failed'));
+
+  await openPremium({}, { services });
 
   expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();
 });

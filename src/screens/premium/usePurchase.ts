@@ -27,7 +27,10 @@ export function usePurchase(onSuccess: (action: PurchaseAction) => void): Purcha
   const [failure, setFailure] = useState<PurchaseFailure | null>(null);
 
   useEffect(() => {
-    billing.getOffer().then(setOffer, (error: unknown) => setFailure(getFailure(error)));
+    billing.getOffer().then(setOffer, (error: unknown) => {
+      // The notice for 'failed' mentions a charge, which a price request cannot cause.
+      setFailure(getFailure(error) === 'offline' ? 'offline' : 'store-unavailable');
+    });
   }, [billing, reloadCount]);
 
   async function runAction(action: PurchaseAction): Promise<void> {
