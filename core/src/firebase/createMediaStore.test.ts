@@ -103,3 +103,13 @@ it.each([
     jest.runAllTimersAsync(),
   ]);
 });
+
+it('does not return a body that is shorter than its Content-Length as a photo', async () => {
+  const { mediaStore, fetchMock } = createTestStore();
+  fetchMock.mockResolvedValue(new Response('byt', { headers: { 'Content-Length': '5' } }));
+
+  await Promise.all([
+    expect(mediaStore.get('key')).rejects.toMatchObject({ reason: 'unreachable' }),
+    jest.runAllTimersAsync(),
+  ]);
+});

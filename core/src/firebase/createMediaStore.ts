@@ -68,13 +68,23 @@ export function createMediaStore({ createSignedUrls, deleteMedia }: MediaFunctio
         const response = await fetch(url, { signal });
         if (response.status === 404) return null;
         assertSuccess(response);
-        return new Uint8Array(await response.arrayBuffer());
+        return readCompleteBody(response);
       }),
     getUrl: async (key) => (await signUrl({ method: 'GET', key })).url,
     async delete(key) {
       await requestDeletion(key);
     },
   };
+}
+
+/** On Android, Expo's fetch resolves with the bytes received so far when the connection drops. */
+async function readCompleteBody(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('Content-Length'));
+  if (bytes.byteLength < contentLength) {
+    throw new Error(`Received byteLength ${bytes.byteLength}; expected ${contentLength}`);
+  }
+  return bytes;
 }
 
 function assertSuccess({ ok, status }: Response): void {

@@ -30,6 +30,7 @@ export function createBucketServer(config: BucketConfig, files: ObjectFiles): Se
     response.writeHead(status, {
       ...CORS_HEADERS,
       'Content-Type': contentType ?? 'application/xml',
+      'Content-Length': Buffer.byteLength(body ?? ''),
     });
     response.end(body);
   });
