@@ -2,7 +2,7 @@ import type { AccountContext } from './accountContext';
 import { ACCOUNT_KEY, type Session } from './accountStorage';
 import { isForeignEntry, listForeignEntries } from './ownerConflict';
 import { hasScarf, type StoredEntry } from '../scarf/schema';
-import { assignOwner } from '../sync/adopt';
+import { addToAccount } from '../sync/adopt';
 import { updateEntriesInBatches } from '../sync/updateEntriesInBatches';
 
 /** Carries out the stored pendingOperation, if any. It can be repeated after an interruption. */
@@ -30,7 +30,7 @@ async function changeOwner(
   choice: 'add' | 'remove',
 ): Promise<void> {
   await updateForeignEntries(context, userId, (entry) =>
-    choice === 'add' && hasScarf(entry) ? assignOwner(entry, userId) : null,
+    choice === 'add' && hasScarf(entry) ? addToAccount(entry, userId) : null,
   );
   await context.accountStorage.updateAccount(({ session }) =>
     session?.userId === userId

@@ -1,6 +1,7 @@
 import {
   createSignedInDevice,
   createSyncedDevices,
+  deleteAndPurgeScarf,
   EMAIL,
   OTHER_EMAIL,
   recordRequests,
@@ -99,6 +100,64 @@ describe('Add to this account', () => {
     const otherDevice = await createSignedInDevice(server, { email: OTHER_EMAIL });
     expect(otherDevice.getPhotoContents(scarfId)).toEqual([expect.any(String)]);
     expect(otherDevice.getPhotoContents(queuedId)).toEqual([expect.any(String)]);
+  });
+});
+
+describe('Add to an account that has held the same scarf', () => {
+  async function addToAccount(device, email) {
+    await device.accountState.signOut();
+    await device.signIn(email);
+    await device.accountState.resolveOwnerConflict('add');
+    await device.sync();
+  }
+
+  /** deviceA stays in the first account, and deviceB has taken the scarf to the second. */
+  async function createDevicesInTwoAccounts() {
+    const fixture = await createSyncedDevices({ photoCount: 1 });
+    await addToAccount(fixture.deviceB, OTHER_EMAIL);
+    return fixture;
+  }
+
+  test('keeps a scarf that the other account deleted', async () => {
+    const { deviceA, deviceB, scarfId } = await createDevicesInTwoAccounts();
+    await deviceB.deleteScarf(scarfId);
+
+    await addToAccount(deviceB, EMAIL);
+    await deviceA.sync();
+
+    expect([deviceA.designNames, deviceB.designNames]).toEqual([['Original'], ['Original']]);
+  });
+
+  test('keeps a photo that the other account removed', async () => {
+    const { deviceA, deviceB, scarfId } = await createDevicesInTwoAccounts();
+    const expectedContents = deviceA.getPhotoContents(scarfId);
+    await deviceB.editScarf(scarfId, { photos: [] });
+
+    await addToAccount(deviceB, EMAIL);
+
+    expect(deviceB.getPhotoContents(scarfId)).toEqual(expectedContents);
+  });
+
+  test('adds a photo that this account had removed', async () => {
+    const { deviceA, deviceB, scarfId } = await createDevicesInTwoAccounts();
+    const expectedContents = deviceA.getPhotoContents(scarfId);
+    await deviceA.editScarf(scarfId, { photos: [] });
+    await deviceA.sync();
+
+    await addToAccount(deviceB, EMAIL);
+    await deviceA.sync();
+
+    expect(deviceA.getPhotoContents(scarfId)).toEqual(expectedContents);
+  });
+
+  test('adds a scarf that this account had purged', async () => {
+    const { deviceA, deviceB, scarfId } = await createDevicesInTwoAccounts();
+    await deleteAndPurgeScarf(deviceA, scarfId);
+
+    await addToAccount(deviceB, EMAIL);
+    await deviceA.sync();
+
+    expect([deviceA.designNames, deviceB.designNames]).toEqual([['Original'], ['Original']]);
   });
 });
 
