@@ -17,7 +17,8 @@ test.each([
     { scarfCount: 0, previousEmail: null },
   ],
   ['addDescription', '3 photographs were never downloaded', { missingPhotoCount: 3 }],
-  ['removeMessage', 'stays with ada@example.com', {}],
+  ['removeMessage', 'stays with ada@example.com unless that account has been deleted', {}],
+  ['removeMessage', 'This can’t be undone', { scarfCount: 0, previousEmail: null }],
   ['removeMessage', '1 scarf has changes that are saved nowhere else', { unsyncedScarfCount: 1 }],
 ])('getOwnerConflictText gives a %s with "%s"', (property, expectedText, overrides) => {
   expect(getOwnerConflictText({ ...CONFLICT, ...overrides }, 'phone')[property]).toContain(

@@ -40,6 +40,11 @@ export function getOwnerConflictText(
   const missingPhotos = formatCount(missingPhotoCount, 'photograph was', 'photographs were');
   const missingPhotosNote =
     missingPhotoCount > 0 ? ` ${missingPhotos} never downloaded and can’t come along.` : '';
+  // A signed-out device cannot learn that its last account was deleted elsewhere.
+  const serverCopyNote =
+    conflict.previousEmail === null
+      ? 'This can’t be undone.'
+      : `Everything has synced, and stays with ${previousAccount} unless that account has been deleted.`;
   return {
     title: 'Another collection is here',
     message: `This ${device} holds ${scarves} from ${previousAccount}. Nothing syncs until you choose.`,
@@ -47,9 +52,7 @@ export function getOwnerConflictText(
     addDescription: `Copies ${scarves} to ${email}.${missingPhotosNote}`,
     removeLabel: `Remove from this ${device}`,
     removeTitle: `Remove ${scarves} from this ${device}?`,
-    removeMessage:
-      getUnsyncedWarning(unsyncedScarfCount) ??
-      `Everything has synced, and stays with ${previousAccount}.`,
+    removeMessage: getUnsyncedWarning(unsyncedScarfCount) ?? serverCopyNote,
   };
 }
 
