@@ -114,8 +114,6 @@ function startClients({ isLan, host, bindHost }: LaunchOptions): RunningProcess[
     startProcess('vite', viteArgs, {
       cwd: PROJECT_DIRECTORY,
       stdio: ['pipe', 'inherit', 'inherit'],
-      // Vite otherwise warns that its next major version will load TypeScript configs differently.
-      env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     }),
   ];
 }
