@@ -15,7 +15,7 @@ export const versionSchema = v.object({ updatedAt: timestampSchema, revisionId: 
 const deviceStateSchema = v.object({
   /** `local` until the record has an owner. */
   syncState: v.picklist(['local', 'pending', 'synced', 'error']),
-  /** Present from a backup restore until the server acknowledges the record. */
+  /** Present from a backup restore, or a change of account, until the server acknowledges the record. */
   isFromBackup: v.optional(v.literal(true)),
 });
 
