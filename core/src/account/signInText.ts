@@ -1,5 +1,13 @@
 import { formatCount } from '../scarf/labels';
 
+export const SIGN_IN_TEXT = {
+  emailHint: 'We email you six digits. There is no password.',
+  codeTitle: 'Check your email',
+  /** The address follows it. */
+  codeInstruction: 'Enter the six digits we sent to',
+  codeResent: 'We’ve sent you a new code.',
+};
+
 const SIGN_IN_ERROR_TEXT = {
   'missing-email': 'Enter your email address',
   'invalid-email': 'That doesn’t look like an email address',
@@ -18,6 +26,11 @@ export type SignInError = keyof typeof SIGN_IN_ERROR_TEXT;
 
 export function isSignInError(reason: string): reason is SignInError {
   return reason in SIGN_IN_ERROR_TEXT;
+}
+
+/** Returns whether the request that failed with `error` may succeed when repeated unchanged. */
+export function isRetryableError(error: SignInError | null): boolean {
+  return error === 'unreachable' || error === 'mail-unavailable';
 }
 
 /** Returns null when there is no error, or when the lock that it reported has ended by `time`. */

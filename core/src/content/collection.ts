@@ -1,4 +1,5 @@
 import { RETENTION_DAYS } from '../collection/recentlyDeleted';
+import { SORT_ORDER_LABELS, type SortOrder } from '../collection/sort';
 import { formatNumber, formatScarfCount } from '../scarf/labels';
 import type { ScarfEntry } from '../scarf/schema';
 
@@ -74,4 +75,16 @@ export function describeEntries(entries: readonly ScarfEntry[]): string {
 export function formatResultCount(visibleCount: number, totalCount: number): string {
   const totalText = formatScarfCount(totalCount);
   return visibleCount < totalCount ? `${formatNumber(visibleCount)} of ${totalText}` : totalText;
+}
+
+export function getRestoredMessage(entries: readonly ScarfEntry[]): string {
+  return `${describeEntries(entries)} restored`;
+}
+
+export function formatFilterButtonLabel(filterCount: number): string {
+  return filterCount > 0 ? `Filter · ${filterCount}` : 'Filter';
+}
+
+export function formatSortButtonLabel(sortOrder: SortOrder): string {
+  return `Sort by ${SORT_ORDER_LABELS[sortOrder].toLowerCase()}`;
 }

@@ -1,5 +1,5 @@
 import { toCalendarDate } from '../scarf/dates';
-import { formatNumber } from '../scarf/labels';
+import { formatPosition } from '../scarf/labels';
 import type { TaskProgress } from '../utils/timeSlices';
 
 /** `uti` is the Uniform Type Identifier that iOS uses in place of `mimeType`. */
@@ -59,6 +59,5 @@ export function formatExportProgress(
 ): string {
   if (totalCount === 0) return 'Getting ready';
   if (completedCount === totalCount) return 'Finishing';
-  const position = `${formatNumber(completedCount + 1)} of ${formatNumber(totalCount)}`;
-  return `${EXPORT_FORMATS[format].progressLabel} ${position}`;
+  return `${EXPORT_FORMATS[format].progressLabel} ${formatPosition(completedCount, totalCount)}`;
 }

@@ -56,6 +56,16 @@ export function formatScarfCount(count: number): string {
   return formatCount(count, 'scarf', 'scarves');
 }
 
+/** Formats a zero-based `index`, such as "3 of 16". */
+export function formatPosition(index: number, count: number): string {
+  return `${formatNumber(index + 1)} of ${formatNumber(count)}`;
+}
+
+/** Returns '' when neither `designer` nor `year` is recorded. */
+export function formatByline({ designer, year }: Pick<ScarfFields, 'designer' | 'year'>): string {
+  return [designer, year].filter(Boolean).join(' · ');
+}
+
 export function formatSize({
   size,
   sizeOther,

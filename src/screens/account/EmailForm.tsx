@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { getSignInErrorText } from '@silkfold/core/account/signInText';
+import { getSignInErrorText, isRetryableError } from '@silkfold/core/account/signInText';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -18,7 +18,6 @@ export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode
   const error = useIsFocused() ? signIn.error : null;
   const errorText = getSignInErrorText({ ...signIn, error }, time);
   const isEmailInvalid = error === 'missing-email' || error === 'invalid-email';
-  const canRetry = error === 'unreachable' || error === 'mail-unavailable';
 
   function changeEmail(text: string): void {
     setEmailText(text);
@@ -49,7 +48,7 @@ export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode
         />
       </Field>
       <Button
-        label={canRetry ? 'Retry' : 'Send code'}
+        label={isRetryableError(error) ? 'Retry' : 'Send code'}
         isBusy={signIn.pendingRequest !== null}
         onPress={sendCode}
       />

@@ -1,4 +1,5 @@
 import { SIGN_OUT_NOTICES } from '@silkfold/core/account/accountText';
+import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
 import { formatScarfCount } from '@silkfold/core/scarf/labels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
@@ -27,7 +28,7 @@ export function GuestAccount({ lastEmail }: { lastEmail: string | null }): React
         </Text>
         <EmailForm initialEmail={lastEmail ?? ''} />
         <Text variant="small" color="textSecondary" align="center">
-          We email you six digits. There is no password.
+          {SIGN_IN_TEXT.emailHint}
         </Text>
       </Card>
       <View style={styles.features}>

@@ -1,4 +1,4 @@
-import { formatCountdown } from '@silkfold/core/account/signInText';
+import { formatCountdown, isRetryableError } from '@silkfold/core/account/signInText';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function CodeAction({ onResend, onRetry }: CodeActionProps): ReactNode {
       </View>
     );
   }
-  if (error === 'unreachable' || error === 'mail-unavailable') {
+  if (isRetryableError(error)) {
     return <Button label="Retry" icon="refresh" isCompact onPress={onRetry} />;
   }
   if (error === 'expired-code') return <Button label="Resend code" isCompact onPress={onResend} />;

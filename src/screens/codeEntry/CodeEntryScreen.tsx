@@ -1,4 +1,4 @@
-import { getSignInErrorText } from '@silkfold/core/account/signInText';
+import { getSignInErrorText, SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function CodeEntryScreen({ navigation }: RootScreenProps<'CodeEntry'>): R
 
   const isLocked = time < signIn.lockedUntil;
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
-  const resentText = isResent && code === '' ? 'We’ve sent you a new code.' : null;
+  const resentText = isResent && code === '' ? SIGN_IN_TEXT.codeResent : null;
 
   useEffect(() => navigation.addListener('beforeRemove', clearError), [navigation, clearError]);
 
@@ -99,10 +99,11 @@ function Introduction({ email }: { email: string }): ReactNode {
     <View style={styles.introduction}>
       {height >= MIN_HEIGHT_FOR_ICON && <IconCircle icon="mail-open-outline" size={76} />}
       <Text role="heading" variant="title" align="center">
-        Check your email
+        {SIGN_IN_TEXT.codeTitle}
       </Text>
       <Text color="textSecondary" align="center" style={styles.instructions}>
-        Enter the six digits we sent to{'\n'}
+        {SIGN_IN_TEXT.codeInstruction}
+        {'\n'}
         <Text variant="bodyStrong">{email}</Text>
       </Text>
     </View>

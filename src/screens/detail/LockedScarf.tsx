@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findUnlockingSortOrder } from '@silkfold/core/collection/findUnlockingSortOrder';
-import { SORT_ORDER_LABELS } from '@silkfold/core/collection/sort';
+import { formatSortButtonLabel } from '@silkfold/core/content/collection';
 import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import { useMemo, type ReactNode } from 'react';
@@ -39,7 +39,7 @@ export function LockedScarf({
       <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
       {sortOrder && (
         <Button
-          label={`Sort by ${SORT_ORDER_LABELS[sortOrder].toLowerCase()}`}
+          label={formatSortButtonLabel(sortOrder)}
           variant="secondary"
           onPress={() => updateQuery({ sortOrder })}
         />

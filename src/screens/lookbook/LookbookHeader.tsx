@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/scarf/labels';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -24,10 +24,7 @@ export function LookbookHeader({
   scarfCount,
 }: LookbookHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const positionText =
-    scarfId === undefined
-      ? 'Premium'
-      : `${formatNumber(pageIndex + 1)} of ${formatNumber(scarfCount)}`;
+  const positionText = scarfId === undefined ? 'Premium' : formatPosition(pageIndex, scarfCount);
 
   function openDetail(): void {
     // Reusing the Detail that opened the lookbook keeps the stack from growing with each round trip.

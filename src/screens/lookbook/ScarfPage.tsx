@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatByline } from '@silkfold/core/scarf/labels';
 import { fitPhotoFrame, getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
@@ -19,13 +20,13 @@ export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
   const navigation = useNavigation();
   const { background } = useTheme().colors;
   const { width, height } = useWindowDimensions();
-  const { designName, designer, year, notes } = entry.scarf;
+  const { designName, notes } = entry.scarf;
   const photo = getCoverPhoto(entry);
   const frameSize = fitPhotoFrame(photo, {
     width: width - 2 * SPACING.xxl,
     height: height * MAX_PHOTO_HEIGHT_RATIO,
   });
-  const byline = [designer, year].filter(Boolean).join(' · ');
+  const byline = formatByline(entry.scarf);
 
   function openPhotoViewer(): void {
     navigation.navigate('PhotoViewer', { scarfId: entry.id, photoIndex: 0 });

@@ -5,7 +5,7 @@ import {
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
 import {
-  describeEntries,
+  getRestoredMessage,
   NOTHING_DELETED_TEXT,
   RETENTION_MESSAGE,
 } from '@silkfold/core/content/collection';
@@ -50,7 +50,7 @@ export function RecentlyDeletedScreen({
     const ids = entries.map((entry) => entry.id);
     if (!(await restoreScarves(ids))) return;
     showToast({
-      message: `${describeEntries(entries)} restored`,
+      message: getRestoredMessage(entries),
       action: { label: 'View', onPress: () => viewScarves(ids) },
     });
   }

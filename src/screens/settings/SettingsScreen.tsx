@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getDeletedEntries } from '@silkfold/core/collection/recentlyDeleted';
+import { APPEARANCE_OPTIONS } from '@silkfold/core/content/settings';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { getCurrencySymbol } from '@silkfold/core/scarf/money';
 import type { Settings } from '@silkfold/core/store/settingsStore';
@@ -25,11 +26,6 @@ import {
 const VIEW_OPTIONS = [
   { value: 'gallery', label: 'Gallery' },
   { value: 'list', label: 'List' },
-] as const;
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
 ] as const;
 
 export function SettingsScreen(): ReactNode {

@@ -1,4 +1,3 @@
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { chevronBack, chevronForward } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -33,8 +32,4 @@ export function StepButton({
       onClick={hasTarget ? () => onStep(offset) : undefined}
     />
   );
-}
-
-export function formatPosition(index: number, count: number): string {
-  return `${formatNumber(index + 1)} of ${formatNumber(count)}`;
 }

@@ -1,7 +1,10 @@
 import { findUnlockingSortOrder } from '@silkfold/core/collection/findUnlockingSortOrder';
 import { isDeletedEntry } from '@silkfold/core/collection/recentlyDeleted';
-import { SORT_ORDER_LABELS } from '@silkfold/core/collection/sort';
-import { DELETED_SCARF_TEXT, UNKNOWN_SCARF_TEXT } from '@silkfold/core/content/collection';
+import {
+  DELETED_SCARF_TEXT,
+  formatSortButtonLabel,
+  UNKNOWN_SCARF_TEXT,
+} from '@silkfold/core/content/collection';
 import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
 import { selectIsScarfLocked } from '@silkfold/core/store/queryStore';
 import { lockClosedOutline, searchOutline, trashOutline } from 'ionicons/icons';
@@ -50,7 +53,7 @@ function LockedScarf({ scarfId }: { scarfId: string }): ReactElement {
       <ButtonLink to="/premium">See Premium</ButtonLink>
       {sortOrder && (
         <ButtonLink variant="secondary" to={`?${createQueryParams({ sortOrder })}`}>
-          Sort by {SORT_ORDER_LABELS[sortOrder].toLowerCase()}
+          {formatSortButtonLabel(sortOrder)}
         </ButtonLink>
       )}
     </EmptyState>

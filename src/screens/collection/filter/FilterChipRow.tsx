@@ -4,6 +4,7 @@ import {
   toggleFilterValue,
   type FilterField,
 } from '@silkfold/core/collection/filters';
+import { formatFilterButtonLabel } from '@silkfold/core/content/collection';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -40,7 +41,7 @@ export function FilterChipRow(): ReactNode {
       >
         <Chip
           icon="options-outline"
-          label={activeFilters.length > 0 ? `Filter · ${activeFilters.length}` : 'Filter'}
+          label={formatFilterButtonLabel(activeFilters.length)}
           onPress={() => sheet.openSheet(null)}
         />
         {activeFilters.map(({ field, value, label }) => (

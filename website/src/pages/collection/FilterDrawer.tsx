@@ -1,4 +1,5 @@
 import { countSelectedFilters, EMPTY_FILTERS } from '@silkfold/core/collection/filters';
+import { formatFilterButtonLabel } from '@silkfold/core/content/collection';
 import { formatScarfCount } from '@silkfold/core/scarf/labels';
 import { close, optionsOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
@@ -27,7 +28,7 @@ export function FilterDrawer({ buttonClassName }: { buttonClassName: string }): 
         className={buttonClassName}
         onClick={() => setIsOpen(true)}
       >
-        {filterCount > 0 ? `Filter · ${filterCount}` : 'Filter'}
+        {formatFilterButtonLabel(filterCount)}
       </Button>
       {isOpen && (
         <Modal aria-label="Filter" className={styles.drawer} onClose={closeDrawer}>

@@ -4,7 +4,7 @@ import {
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
 import {
-  describeEntries,
+  getRestoredMessage,
   NOTHING_DELETED_TEXT,
   RETENTION_MESSAGE,
 } from '@silkfold/core/content/collection';
@@ -30,7 +30,7 @@ export function RecentlyDeletedPage(): ReactElement {
 
   function restoreEntries(entries: readonly DeletedEntry[]): void {
     restoreScarves(entries.map((entry) => entry.id)).then(
-      () => showToast({ message: `${describeEntries(entries)} restored` }),
+      () => showToast({ message: getRestoredMessage(entries) }),
       showSaveErrorToast,
     );
   }

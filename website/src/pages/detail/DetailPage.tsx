@@ -1,3 +1,4 @@
+import { formatPosition } from '@silkfold/core/scarf/labels';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import styles from './DetailPage.module.css';
 import { PhotoViewer } from './PhotoViewer';
 import { ScarfDescription } from './ScarfDescription';
 import { BackLink, DocumentTitle } from '../../components/Page';
-import { formatPosition, StepButton } from '../../components/StepButton';
+import { StepButton } from '../../components/StepButton';
 import { UnavailableScarf } from '../../components/UnavailableScarf';
 import { useQueryPath } from '../../hooks/useQueryPath';
 import { useScarfSequence } from '../../hooks/useScarfSequence';

@@ -1,3 +1,4 @@
+import { formatPosition } from '@silkfold/core/scarf/labels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { imagesOutline } from 'ionicons/icons';
@@ -7,7 +8,6 @@ import styles from './PhotoViewer.module.css';
 import { ZoomDialog } from './ZoomDialog';
 import { ButtonLink } from '../../components/Button';
 import { ScarfImage } from '../../components/ScarfImage';
-import { formatPosition } from '../../components/StepButton';
 import { useQueryPath } from '../../hooks/useQueryPath';
 
 export function PhotoViewer({ entry }: { entry: ScarfEntry }): ReactElement {

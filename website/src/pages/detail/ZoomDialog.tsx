@@ -1,3 +1,4 @@
+import { formatPosition } from '@silkfold/core/scarf/labels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { add, close, remove } from 'ionicons/icons';
@@ -8,7 +9,7 @@ import styles from './ZoomDialog.module.css';
 import { IconButton } from '../../components/Button';
 import { Modal } from '../../components/Modal';
 import { ScarfImage } from '../../components/ScarfImage';
-import { formatPosition, StepButton } from '../../components/StepButton';
+import { StepButton } from '../../components/StepButton';
 
 interface ZoomDialogProps {
   entry: ScarfEntry;

@@ -1,4 +1,5 @@
 import { formatLockedCount } from '@silkfold/core/collection/freeLimit';
+import { formatByline, formatPosition } from '@silkfold/core/scarf/labels';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { clsx } from 'clsx';
@@ -13,21 +14,21 @@ import { ButtonLink, IconButton } from '../../components/Button';
 import { DocumentTitle } from '../../components/Page';
 import { ScarfHeading } from '../../components/ScarfHeading';
 import { ScarfImage } from '../../components/ScarfImage';
-import { formatPosition, StepButton } from '../../components/StepButton';
+import { StepButton } from '../../components/StepButton';
 import { useQueryPath } from '../../hooks/useQueryPath';
 import { useScarfSequence } from '../../hooks/useScarfSequence';
 import { useQueryStore } from '../../hooks/useStores';
 
 /** Fills the named areas of LookbookPage's grid. */
 export function LookbookSlide({ entry }: { entry: ScarfEntry }): ReactElement {
-  const { id, designName, designer, year, notes } = entry.scarf;
+  const { id, designName, notes } = entry.scarf;
   const navigate = useNavigate();
   const appendQuery = useQueryPath();
   const lockedCount = useQueryStore((state) => state.lockedCount);
   const { entries, index, moveBy } = useScarfSequence(id, '/lookbook');
   const swipeHandlers = useSwipe(moveBy);
   const photo = getCoverPhoto(entry);
-  const attribution = [designer, year].filter(Boolean).join(' · ');
+  const attribution = formatByline(entry.scarf);
   const stepProps = { noun: 'scarf', index, count: entries.length, onStep: moveBy };
 
   return (

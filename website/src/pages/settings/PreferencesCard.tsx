@@ -1,3 +1,4 @@
+import { APPEARANCE_OPTIONS } from '@silkfold/core/content/settings';
 import { CURRENCIES } from '@silkfold/core/scarf/currencies';
 import type { Settings } from '@silkfold/core/store/settingsStore';
 import type { ReactElement } from 'react';
@@ -11,12 +12,6 @@ import { useSettingsStore } from '../../hooks/useStores';
 const VIEW_OPTIONS = [
   { value: 'gallery', label: 'Gallery' },
   { value: 'list', label: 'Table' },
-] as const;
-
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
 ] as const;
 
 export function PreferencesCard(): ReactElement {

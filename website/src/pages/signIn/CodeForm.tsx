@@ -1,4 +1,8 @@
-import { formatCountdown, getSignInErrorText } from '@silkfold/core/account/signInText';
+import {
+  formatCountdown,
+  getSignInErrorText,
+  SIGN_IN_TEXT,
+} from '@silkfold/core/account/signInText';
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { useRef, useState, type ReactElement } from 'react';
 
@@ -34,7 +38,7 @@ export function CodeForm({ email }: { email: string }): ReactElement {
     if (!(await signIn.requestCode(email))) return;
     setCode('');
     inputRef.current?.focus();
-    showToast({ message: 'A new code is on its way' });
+    showToast({ message: SIGN_IN_TEXT.codeResent });
   }
 
   return (
@@ -46,7 +50,7 @@ export function CodeForm({ email }: { email: string }): ReactElement {
       }}
     >
       <p className={styles.instruction}>
-        Enter the six digits we sent to <strong>{email}</strong>
+        {SIGN_IN_TEXT.codeInstruction} <strong>{email}</strong>
       </p>
       <CodeInput
         ref={inputRef}

@@ -1,4 +1,8 @@
-import { getSignInErrorText } from '@silkfold/core/account/signInText';
+import {
+  getSignInErrorText,
+  isRetryableError,
+  SIGN_IN_TEXT,
+} from '@silkfold/core/account/signInText';
 import type { ReactElement } from 'react';
 
 import styles from './SignInForm.module.css';
@@ -15,7 +19,6 @@ interface EmailFormProps {
 export function EmailForm({ emailText, onChangeEmailText }: EmailFormProps): ReactElement {
   const signIn = useSignInStore((state) => state);
   const time = useCurrentTime(10_000);
-  const canRetry = signIn.error === 'unreachable' || signIn.error === 'mail-unavailable';
 
   return (
     <form
@@ -40,9 +43,9 @@ export function EmailForm({ emailText, onChangeEmailText }: EmailFormProps): Rea
         }}
       />
       <Button type="submit" size="large" isBusy={signIn.pendingRequest !== null}>
-        {canRetry ? 'Retry' : 'Send code'}
+        {isRetryableError(signIn.error) ? 'Retry' : 'Send code'}
       </Button>
-      <p className={styles.hint}>We email you six digits. There is no password.</p>
+      <p className={styles.hint}>{SIGN_IN_TEXT.emailHint}</p>
     </form>
   );
 }

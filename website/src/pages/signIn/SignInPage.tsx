@@ -1,3 +1,4 @@
+import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
 import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
 import { BRAND_TAGLINE } from '@silkfold/core/theme/brandMark';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ export function SignInPage(): ReactElement {
           <Logo />
         </header>
         <main className={styles.main}>
-          <h1 className={styles.title}>{isCodeSent ? 'Check your email' : BRAND_TAGLINE}</h1>
+          <h1 className={styles.title}>{isCodeSent ? SIGN_IN_TEXT.codeTitle : BRAND_TAGLINE}</h1>
           {!isCodeSent && (
             <p className={styles.introduction}>
               Sign in to see your collection on a larger screen. Use the same email address as in
