@@ -5,13 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { DURATIONS_MS, RADII, SPACING } from '@silkfold/core/theme/tokens';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
+import { useSheetPresentation } from './useSheetPresentation';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { createStyleHook } from '../theme/createStyleHook';
 import { layoutStyles, MAX_CONTENT_WIDTH } from '../theme/layout';
@@ -50,25 +51,10 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const fullHeight = Math.min(MAX_SHEET_HEIGHT, FULL_HEIGHT_RATIO * (height - insets.top));
   const snapPoints = useMemo(() => [fullHeight], [fullHeight]);
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const presentationProps = useSheetPresentation(isOpen, onClose);
 
   useBackHandler(isOpen, onClose);
   useSheetRegistration(isOpen);
-  useEffect(() => {
-    // dismiss() on a sheet that is not presented blocks every later present().
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
 
   const content = (
     <View
@@ -91,7 +77,7 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...presentationProps}
       // An accessible sheet hides its children from screen readers.
       accessible={false}
       stackBehavior="push"
@@ -105,7 +91,6 @@ export function Sheet({
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}
     >
       {isFullHeight ? (
         content

@@ -2,10 +2,13 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
 // The real modal waits for native layout events, and the shipped mock is always open.
-function BottomSheetModal({ ref, children, onDismiss }) {
+function BottomSheetModal({ ref, children, onChange, onDismiss }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present() {
+      setIsPresented(true);
+      onChange(0);
+    },
     dismiss() {
       setIsPresented(false);
       onDismiss();
