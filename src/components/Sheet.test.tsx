@@ -1,3 +1,4 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -7,10 +8,9 @@ import { SheetHost } from './SheetHost';
 // These tests depend on the library's own timing, which the shared mock omits.
 jest.unmock('@gorhom/bottom-sheet');
 
-const HOST_SIZE = { width: 390, height: 844 };
 const HANDLE_SIZE = { width: 390, height: 25 };
 
-async function renderSheet() {
+async function renderSheet({ hostWidth = 390 } = {}) {
   const onClose = jest.fn();
   const createElement = (isOpen) => (
     <GestureHandlerRootView>
@@ -40,7 +40,7 @@ async function renderSheet() {
   }
 
   await renderAsync(createElement(false));
-  await measureNewViews(HOST_SIZE);
+  await measureNewViews({ width: hostWidth, height: 844 });
   const setIsOpen = (isOpen) => screen.rerenderAsync(createElement(isOpen));
   return { onClose, setIsOpen, finishTransitions };
 }
@@ -79,4 +79,10 @@ it('stays open when it is reopened during its closing transition', async () => {
 
   expect(screen.getByText('Filter')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('centres a 640-point sheet in its host, whatever the width of the window', async () => {
+  await renderSheet({ hostWidth: 704 });
+
+  expect(screen.UNSAFE_getByType(BottomSheetModal.type).props.style.marginHorizontal).toBe(32);
 });

@@ -10,7 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSheetRegistration } from './SheetHost';
+import { useSheetHostWidth, useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { useSheetPresentation } from './useSheetPresentation';
 import { useBackHandler } from '../hooks/useBackHandler';
@@ -48,7 +48,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const hostWidth = useSheetHostWidth();
+  const { height } = useWindowDimensions();
   const fullHeight = Math.min(MAX_SHEET_HEIGHT, FULL_HEIGHT_RATIO * (height - insets.top));
   const snapPoints = useMemo(() => [fullHeight], [fullHeight]);
   const presentationProps = useSheetPresentation(isOpen, onClose);
@@ -88,7 +89,7 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      style={{ marginHorizontal: Math.max(0, (hostWidth - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >

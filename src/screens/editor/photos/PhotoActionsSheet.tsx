@@ -81,7 +81,7 @@ export function PhotoActionsSheet({ isOpen, photoId, onClose }: PhotoActionsShee
 }
 
 const styles = StyleSheet.create({
-  preview: { alignSelf: 'center' },
+  preview: { alignSelf: 'center', maxWidth: '100%' },
   row: { flexDirection: 'row', gap: SPACING.sm },
   moveButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });
