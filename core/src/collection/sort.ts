@@ -20,6 +20,8 @@ export const SORT_ORDER_LABELS: Record<SortOrder, string> = {
   year: 'Year',
 };
 
+type EntryComparator = (left: ScarfEntry, right: ScarfEntry) => number;
+
 interface SortRule {
   getKey: (scarf: Scarf) => string | number | null;
   direction: 1 | -1;
@@ -39,7 +41,7 @@ const SORT_RULES: Record<SortOrder, SortRule> = {
 };
 
 /** A missing value sorts last in either direction. Ties go to the newest createdAt, then to the id. */
-function createComparator(sortOrder: SortOrder): (left: ScarfEntry, right: ScarfEntry) => number {
+function createComparator(sortOrder: SortOrder): EntryComparator {
   const { getKey, direction } = SORT_RULES[sortOrder];
   return ({ scarf: left }, { scarf: right }) => {
     const leftKey = getKey(left);
@@ -56,23 +58,35 @@ export function sortEntries(entries: readonly ScarfEntry[], sortOrder: SortOrder
   return [...entries].sort(createComparator(sortOrder));
 }
 
-/** Merges `addedEntries` into `sortedEntries` in one pass, so that a save does not sort the whole collection. */
+/** Inserts `addedEntries` by binary search, so that a save does not compare the whole collection. */
 export function insertSortedEntries(
   sortedEntries: readonly ScarfEntry[],
   addedEntries: readonly ScarfEntry[],
   sortOrder: SortOrder,
 ): ScarfEntry[] {
   const compareEntries = createComparator(sortOrder);
-  const mergedEntries: ScarfEntry[] = [];
-  let index = 0;
+  const segments: ScarfEntry[][] = [];
+  let startIndex = 0;
   for (const addedEntry of sortEntries(addedEntries, sortOrder)) {
-    let nextEntry = sortedEntries[index];
-    while (nextEntry && compareEntries(nextEntry, addedEntry) < 0) {
-      mergedEntries.push(nextEntry);
-      index += 1;
-      nextEntry = sortedEntries[index];
-    }
-    mergedEntries.push(addedEntry);
+    const endIndex = findInsertionIndex(sortedEntries, addedEntry, compareEntries);
+    segments.push(sortedEntries.slice(startIndex, endIndex), [addedEntry]);
+    startIndex = endIndex;
   }
-  return mergedEntries.concat(sortedEntries.slice(index));
+  return segments.flat().concat(sortedEntries.slice(startIndex));
+}
+
+function findInsertionIndex(
+  sortedEntries: readonly ScarfEntry[],
+  entry: ScarfEntry,
+  compareEntries: EntryComparator,
+): number {
+  let startIndex = 0;
+  let endIndex = sortedEntries.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    const middleEntry = sortedEntries[middleIndex];
+    if (middleEntry && compareEntries(middleEntry, entry) < 0) startIndex = middleIndex + 1;
+    else endIndex = middleIndex;
+  }
+  return startIndex;
 }
