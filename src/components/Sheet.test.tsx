@@ -86,3 +86,12 @@ it('centres a 640-point sheet in its host, whatever the width of the window', as
 
   expect(screen.UNSAFE_getByType(BottomSheetModal.type).props.style.marginHorizontal).toBe(32);
 });
+
+it('exposes neither its background nor its handle to screen readers', async () => {
+  const { setIsOpen, finishTransitions } = await renderSheet();
+
+  await setIsOpen(true);
+  await finishTransitions();
+
+  expect(screen.queryAllByRole('adjustable')).toHaveLength(0);
+});

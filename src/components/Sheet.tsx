@@ -1,8 +1,11 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { DURATIONS_MS, RADII, SPACING } from '@silkfold/core/theme/tokens';
 import { useMemo, type ReactNode } from 'react';
@@ -89,6 +92,8 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (hostWidth - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -109,7 +114,21 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Dismiss"
+      accessibilityHint="Closes this sheet"
     />
+  );
+}
+
+// Screen readers announce the default background and handle as sliders, which do nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
