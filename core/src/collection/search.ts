@@ -18,20 +18,30 @@ const PLAIN_FORM_BY_LETTER: Record<string, string> = {
   ς: 'σ',
 };
 const SPECIAL_LETTER_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORM_BY_LETTER).join('')}]`, 'g');
+// Characters outside printable ASCII, with the spaces between them. Only they need Unicode handling.
+const NON_ASCII_RUN_PATTERN = /[^ -~][^!-~]*/g;
 const CACHE_BATCH_SIZE = 200;
 
 /** Removes case, accents and typographic variants, so that texts can be compared as people type them. */
 export function normalizeSearchText(text: string): string {
   return text
-    .replace(/[‘’‛ʼʻ′´`]/g, "'")
+    .replace(NON_ASCII_RUN_PATTERN, normalizeNonAsciiText)
+    .replace(/`/g, "'")
+    .replace(/ {2,}/g, ' ')
+    .toLowerCase()
+    .trim();
+}
+
+function normalizeNonAsciiText(text: string): string {
+  return text
+    .replace(/[‘’‛ʼʻ′´]/g, "'")
     .replace(/[“”„]/g, '"')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(SPECIAL_LETTER_PATTERN, (letter) => PLAIN_FORM_BY_LETTER[letter] ?? letter)
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+    .replace(/\s/g, ' ');
 }
 
 /** The normalised text of every searchable field, starting with the design name. */
