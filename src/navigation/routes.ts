@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EditorSession } from '@silkfold/core/editor/editorSession';
+import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 
 export type TabParams = {
   Collection: undefined;
@@ -13,7 +14,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `completedAction` lets the locked state confirm what has just happened to the scarf. */
   ScarfDetail: { scarfId: string; completedAction?: 'saved' | 'restored' };
-  ScarfEditor: { scarfId?: string; restoredSession?: EditorSession } | undefined;
+  /** `entry` is a snapshot, so that the form stays open when a sync locks or deletes the scarf. */
+  ScarfEditor: { entry?: ScarfEntry; restoredSession?: EditorSession } | undefined;
   PhotoViewer: { scarfId: string; photoIndex: number };
   Lookbook: { scarfId: string } | undefined;
   CodeEntry: undefined;

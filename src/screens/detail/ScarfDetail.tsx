@@ -25,7 +25,7 @@ export function ScarfDetail({ entry }: { entry: ScarfEntry }): ReactNode {
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   const { id: scarfId, scarf } = entry;
   const photos = getLivePhotos(entry);
-  const openEditor = (): void => navigation.navigate('ScarfEditor', { scarfId });
+  const openEditor = (): void => navigation.navigate('ScarfEditor', { entry });
   const openLookbook = (): void => navigation.navigate('Lookbook', { scarfId });
 
   return (

@@ -1,5 +1,4 @@
 import { createEditorSession, type EditorSession } from '@silkfold/core/editor/editorSession';
-import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import { useState, type ReactNode } from 'react';
 
 import { EditorProvider } from './EditorContext';
@@ -10,15 +9,13 @@ import { DesignCard } from './fields/DesignCard';
 import { NameCard } from './fields/NameCard';
 import { NotesCard } from './fields/NotesCard';
 import { PhotosCard } from './photos/PhotosCard';
-import { EmptyState } from '../../components/EmptyState';
-import { StackHeader } from '../../components/Header';
-import { Screen, ScreenContent } from '../../components/Screen';
-import { useServices, useStores } from '../../context/AppContext';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../context/AppContext';
+import { useSettingsStore } from '../../hooks/useStores';
 import type { RootScreenProps, RootStackParams } from '../../navigation/routes';
 
 export function ScarfEditorScreen({ route }: RootScreenProps<'ScarfEditor'>): ReactNode {
   const session = useInitialSession(route.params);
-  if (session === null) return <UnavailableScarf />;
   return (
     <Screen isModal>
       <EditorProvider session={session}>
@@ -35,33 +32,14 @@ export function ScarfEditorScreen({ route }: RootScreenProps<'ScarfEditor'>): Re
   );
 }
 
-/** Reads the scarf only once, so that the form stays open when a sync locks or deletes it. */
 function useInitialSession({
-  scarfId,
+  entry,
   restoredSession,
-}: RootStackParams['ScarfEditor'] = {}): EditorSession | null {
+}: RootStackParams['ScarfEditor'] = {}): EditorSession {
   const services = useServices();
-  const { query, settings } = useStores();
-  const [session] = useState(() => {
-    if (restoredSession) return restoredSession;
-    const entry = scarfId ? selectUnlockedEntry(query.getState(), scarfId) : null;
-    if (scarfId && entry === null) return null;
-    return createEditorSession(entry, settings.getState().settings.defaultCurrency, services);
-  });
-  return session;
-}
-
-function UnavailableScarf(): ReactNode {
-  return (
-    <Screen isModal>
-      <StackHeader />
-      <ScreenContent>
-        <EmptyState
-          icon="create-outline"
-          title="This scarf can’t be edited"
-          message="A sync has just deleted it or moved it outside the scarves you can view."
-        />
-      </ScreenContent>
-    </Screen>
+  const defaultCurrency = useSettingsStore((state) => state.settings.defaultCurrency);
+  const [session] = useState(
+    () => restoredSession ?? createEditorSession(entry ?? null, defaultCurrency, services),
   );
+  return session;
 }
