@@ -1,12 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ScreenStackItem } from 'react-native-screens';
 
 import { createDatePicker } from '../../src/services/editor/createDatePicker';
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
 import { openNewScarf, readStoredEntries, saveScarfAs } from '../utils/editorActions';
 import { enterText, pressButton } from '../utils/renderApp';
+import { createTestEntries } from '../utils/testEntries';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -60,4 +62,24 @@ it('confirms unsaved changes on the system’s dismiss gesture', async () => {
   await act(async () => dismissWithSystemGesture());
 
   expect(screen.getByRole('heading', { name: 'Discard this scarf?' })).toBeOnTheScreen();
+});
+
+describe('with the keyboard open', () => {
+  beforeEach(() => {
+    useKeyboardState.mockImplementation((selector) => selector({ isVisible: true }));
+  });
+
+  it.each([
+    { fontScale: 1, expectedCount: 1 },
+    { fontScale: 2, expectedCount: 0 },
+  ])(
+    'shows $expectedCount free-limit notices above the fields at fontScale $fontScale',
+    async ({ fontScale, expectedCount }) => {
+      Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+      await openNewScarf({ entries: createTestEntries(10) });
+
+      expect(screen.queryAllByText(/it falls outside/)).toHaveLength(expectedCount);
+    },
+  );
 });

@@ -2,13 +2,17 @@ import { getSaveNotice } from '@silkfold/core/editor/editorNotices';
 import { SAVE_FAILURE_TEXT } from '@silkfold/core/editor/editorText';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useEditorStore } from './EditorContext';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/AppContext';
 import { useCollectionStore, useEntitlementStore, useQueryStore } from '../../hooks/useStores';
 import { layoutStyles } from '../../theme/layout';
+
+// The window height that fits the notice, a field and the keyboard, at the default text size.
+const MIN_WINDOW_HEIGHT = 640;
 
 /** Stays below the header, so that it is in view wherever Save is pressed. */
 export function SaveNotice(): ReactNode {
@@ -18,12 +22,15 @@ export function SaveNotice(): ReactNode {
   const storedEntry = useCollectionStore((state) => state.entries.get(session.scarfId));
   const query = useQueryStore((state) => state);
   const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height, fontScale } = useWindowDimensions();
 
+  const hasSpace = !isKeyboardVisible || height / fontScale >= MIN_WINDOW_HEIGHT;
   const message = getSaveNotice(session, { ...query, storedEntry, isPremium }, services);
   const notice = hasSaveFailed ? (
     <Notice tone="error" {...SAVE_FAILURE_TEXT} />
   ) : (
-    message !== null && <Notice message={message} />
+    hasSpace && message !== null && <Notice message={message} />
   );
   return notice && <View style={[layoutStyles.column, styles.container]}>{notice}</View>;
 }
