@@ -13,6 +13,7 @@ import { Chip } from '../src/components/Chip';
 import { Touchable } from '../src/components/Touchable';
 import { createAuthPersistence } from '../src/services/backend/connectToFirebase';
 import { createDeviceServices } from '../src/services/createDeviceServices';
+import { layoutStyles } from '../src/theme/layout';
 
 // The backend runs on the computer that serves the bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
@@ -48,7 +49,7 @@ export function PhoneRoot(): ReactNode {
         animationType="slide"
         onRequestClose={closeControls}
       >
-        <SafeAreaView>
+        <SafeAreaView style={layoutStyles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <DevControls device={device}>
               <Chip label="Close" onPress={closeControls} />

@@ -86,7 +86,7 @@ function FilterOptionRow({
   sheet,
 }: OptionListProps & { option: FilterOption }): ReactNode {
   function toggleOption(): void {
-    // The search keyboard would cover Apply.
+    // Above the keyboard, the sheet has room for only a few rows.
     Keyboard.dismiss();
     sheet.toggleValue(field, value);
   }
