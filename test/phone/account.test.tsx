@@ -117,6 +117,15 @@ describe('a signed-in account', () => {
   });
 });
 
+it.each(['Sync now', 'Delete account'])('%s downloads missing photo files again', async (name) => {
+  const { files } = (await renderSignedInApp({ entries: createEntries() })).services.photoFiles;
+  files.clear();
+
+  await pressButton(name);
+
+  expect(files.size).toBe(4);
+});
+
 describe('Delete account', () => {
   it('empties the server and keeps the scarves on the device', async () => {
     const { server } = await renderSignedInApp({ entries: createEntries() });

@@ -15,7 +15,7 @@ export interface SyncState extends SyncActivity, Backlog {
   lastSyncAt: number | null;
   /** Resolves when the records have synced. Photo transfers continue in the background. */
   syncNow: () => Promise<void>;
-  /** Syncs, and resolves when the photo transfers have ended too. */
+  /** Syncs, downloads missing files again, and resolves when the photo transfers have ended too. */
   retryPhotos: () => Promise<void>;
   /** Starts a sync that pulls every document, as a backup restore requires. Rejects when storage fails. */
   resetCursor: () => Promise<void>;
@@ -57,8 +57,7 @@ export function createSyncStore(
   }
 
   async function retryPhotos(): Promise<void> {
-    await syncNow();
-    await runner?.waitForPhotos();
+    await getRunner()?.retryPhotos();
   }
 
   const store = createStore<SyncState>(() => ({

@@ -1,3 +1,4 @@
+import { queueMissingFiles } from './missingFiles';
 import {
   getSyncFailure,
   type SyncActivity,
@@ -15,7 +16,8 @@ import { createLock } from '../utils/createLock';
 export interface SyncRunner {
   /** Resolves when the records have synced. Photo transfers continue in the background. */
   runSync(): Promise<void>;
-  waitForPhotos(): Promise<void>;
+  /** Like runSync, but also downloads missing files again, and waits for the photo transfers. */
+  retryPhotos(): Promise<void>;
   /** Aborts both tasks at their next request or write. */
   stop(): void;
 }
@@ -39,6 +41,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
   const recordState: TaskState = { isRunning: false, progress: null, failure: null };
   const photoState: TaskState = { ...recordState };
   let photoRun = Promise.resolve();
+  let isFileCheckRequested = false;
   let isStopped = false;
 
   function updateTaskState(state: TaskState, changes: Partial<TaskState>): void {
@@ -71,18 +74,33 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
     updateTaskState(state, { isRunning: false, progress: null, failure });
   }
 
-  const runPhotoTask = coalesceCalls(() => runTask(photoState, transferPhotos));
+  async function syncPhotos(context: SyncContext): Promise<SyncFailure | null> {
+    // The check lists every photo file, which is too slow for each automatic sync.
+    if (isFileCheckRequested) {
+      isFileCheckRequested = false;
+      await queueMissingFiles(context);
+    }
+    return transferPhotos(context);
+  }
+
+  const runPhotoTask = coalesceCalls(() => runTask(photoState, syncPhotos));
 
   async function runRecordTask(): Promise<void> {
     await runTask(recordState, syncRecords);
     if (recordState.failure !== 'offline') photoRun = runPhotoTask();
   }
 
+  const runSync = coalesceCalls(async () => {
+    if (!isStopped) await Promise.all([runRecordTask(), options.syncEntitlement()]);
+  });
+
   return {
-    runSync: coalesceCalls(async () => {
-      if (!isStopped) await Promise.all([runRecordTask(), options.syncEntitlement()]);
-    }),
-    waitForPhotos: () => photoRun,
+    runSync,
+    async retryPhotos() {
+      isFileCheckRequested = true;
+      await runSync();
+      await photoRun;
+    },
     stop() {
       isStopped = true;
     },

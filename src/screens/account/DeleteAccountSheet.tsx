@@ -21,7 +21,7 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ email, isOpen, onClose }: DeleteAccountSheetProps): ReactNode {
   const deleteAccount = useAccountStore((state) => state.deleteAccount);
-  const syncNow = useSyncStore((state) => state.syncNow);
+  const retryPhotos = useSyncStore((state) => state.retryPhotos);
   const isSyncingRecords = useSyncStore((state) => state.isSyncingRecords);
   const showToast = useToastStore((state) => state.showToast);
   const deletion = useAccountAction(async () => {
@@ -31,8 +31,8 @@ export function DeleteAccountSheet({ email, isOpen, onClose }: DeleteAccountShee
 
   // This device is about to hold the only copy, so it first fetches what it lacks.
   useEffect(() => {
-    if (isOpen) void syncNow();
-  }, [isOpen, syncNow]);
+    if (isOpen) void retryPhotos();
+  }, [isOpen, retryPhotos]);
 
   function closeSheet(): void {
     deletion.clearError();

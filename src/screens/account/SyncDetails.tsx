@@ -31,7 +31,7 @@ export function SyncDetails(): ReactNode {
         label="Sync now"
         icon="sync-outline"
         isBusy={sync.isSyncingRecords}
-        onPress={() => void sync.syncNow()}
+        onPress={() => void sync.retryPhotos()}
       />
       <SyncProgressBar />
     </>

@@ -34,6 +34,28 @@ test('asks again at the next sync for bytes that were not uploaded yet', async (
   expect(deviceB.getPhotoContents(scarfId)).toEqual(deviceA.getPhotoContents(scarfId));
 });
 
+test.each(['fileName', 'thumbnailFileName'])(
+  'downloads an uploaded photo again when the file at its %s is missing',
+  async (nameField) => {
+    const { deviceA, deviceB, scarfId } = await createSyncedDevices({ photoCount: 1 });
+    await deviceA.services.photoFiles.deleteFile(deviceA.getPhotos(scarfId)[0][nameField]);
+
+    await deviceA.syncState.retryPhotos();
+
+    expect(deviceA.fileNames).toEqual(deviceB.fileNames);
+  },
+);
+
+test('counts a missing file that cannot be downloaded again', async () => {
+  const { deviceA, scarfId } = await createSyncedDevices({ photoCount: 1 });
+  await deviceA.services.photoFiles.deleteFile(deviceA.getPhotos(scarfId)[0].fileName);
+  deviceA.backend.failNextRequest('createSignedUrls', 'unreachable');
+
+  await deviceA.syncState.retryPhotos();
+
+  expect(deviceA.syncState.missingPhotoCount).toBe(1);
+});
+
 test('leaves no file for a photo that is removed during its download', async () => {
   const { deviceA, deviceB, scarfId } = await createSyncedDevices();
   await deviceA.addPhoto(scarfId);
