@@ -32,3 +32,20 @@ it.each([
 
   expect(listener).toHaveBeenCalledTimes(callCount);
 });
+
+it.each([
+  [{}, 1],
+  [{ isInternetReachable: true }, 2],
+  [{ type: 'CELLULAR' }, 2],
+])(
+  'for two network states that differ by %j, calls the listener %d times',
+  (changes, callCount) => {
+    const listener = subscribeListener();
+    const networkState = { type: 'WIFI', isConnected: true, isInternetReachable: false };
+
+    addNetworkStateListener.mock.lastCall[0](networkState);
+    addNetworkStateListener.mock.lastCall[0]({ ...networkState, ...changes });
+
+    expect(listener).toHaveBeenCalledTimes(callCount);
+  },
+);
