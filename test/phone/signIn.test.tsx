@@ -73,6 +73,12 @@ describe('code entry', () => {
     expect(await findSignedInAccount()).toBeOnTheScreen();
   });
 
+  it('keeps the native caret, without which a phone shows no Paste menu', async () => {
+    await renderCodeEntry();
+
+    expect(screen.getByLabelText('Six-digit code')).not.toHaveProp('caretHidden');
+  });
+
   it('lets autofill replace digits that were already typed', async () => {
     const { code } = await renderCodeEntry();
     await enterCode('00');

@@ -51,7 +51,8 @@ export function CodeInput({ code, isInvalid, isDisabled, onChange }: CodeInputPr
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // caretHidden would also suppress the Paste menu.
+        cursorColor="transparent"
         selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
         onChangeText={changeText}
