@@ -3,7 +3,7 @@ import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useParams } from 'react-router';
+import { useLocation, useParams } from 'react-router';
 import { useStore } from 'zustand';
 
 import { ActionBar } from './ActionBar';
@@ -18,10 +18,12 @@ import { useQueryStore } from '../../hooks/useStores';
 
 export function EditorPage(): ReactElement {
   const { scarfId } = useParams();
+  // A navigation to the same path, as by Add a scarf, ends the edit too and needs a new one.
+  const { key } = useLocation();
   return scarfId ? (
-    <ExistingScarfEditor key={scarfId} scarfId={scarfId} />
+    <ExistingScarfEditor key={key} scarfId={scarfId} />
   ) : (
-    <ScarfEditor entry={null} />
+    <ScarfEditor key={key} entry={null} />
   );
 }
 
