@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { createPreviewServices } from './createPreviewServices';
 import { PhoneFrame } from './PhoneFrame';
+import { suppressClicksAfterDrag } from './suppressClicksAfterDrag';
 import { createDevDevice, type DevDevice } from '../controls/createDevDevice';
 import { DevApp } from '../controls/DevApp';
 
@@ -28,6 +29,8 @@ export function PreviewRoot(): ReactNode {
 
 function PreviewApp(): ReactNode {
   const [device, setDevice] = useState(window.devDevice);
+
+  useEffect(() => suppressClicksAfterDrag(), []);
 
   useEffect(() => {
     void createPreviewServices(new URLSearchParams(window.location.search)).then((services) => {
