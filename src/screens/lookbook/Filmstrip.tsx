@@ -25,12 +25,16 @@ export function Filmstrip({
   const marginBottom = Math.max(useBottomInset(), SPACING.md);
   const listRef = useRef<FlatList<number>>(null);
   const [initialIndex] = useState(pageIndex);
+  const scrolledIndexRef = useRef(pageIndex);
   const pageIndexes = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index),
     [pageCount],
   );
 
   useEffect(() => {
+    // On mount, initialScrollIndex applies. An animation would pass every earlier thumbnail.
+    if (pageIndex === scrolledIndexRef.current) return;
+    scrolledIndexRef.current = pageIndex;
     listRef.current?.scrollToOffset({ offset: pageIndex * ITEM_WIDTH });
   }, [pageIndex]);
 
