@@ -1,6 +1,16 @@
 import { expect, test } from './fixtures';
-import { answerDialog, clickButton, clickLink, getPageHeading } from './utils/actions';
+import {
+  answerDialog,
+  chooseAccountMenuItem,
+  clickButton,
+  clickLink,
+  getPageHeading,
+  readImageWidths,
+  waitForSync,
+} from './utils/actions';
 import { dropPhotos, getField } from './utils/editor';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn({ scarves: [{ designName: 'Earlier' }] });
@@ -18,4 +28,31 @@ test('opens an empty form after Add a scarf and Discard', async ({ page }) => {
   await getField(page, 'Design name').fill('Syncope');
   await clickButton(page, 'Save');
   await expect(getPageHeading(page)).toHaveText('Syncope');
+});
+
+test('warns of the form before another tab signs out', async ({ context }) => {
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+
+  await chooseAccountMenuItem(otherTab, 'Sign out');
+
+  await expect(otherTab.getByRole('alertdialog')).toContainText('You are still editing a scarf');
+});
+
+test('keeps the form’s photo when another tab opens the editor two days later', async ({
+  page,
+  context,
+}) => {
+  await context.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/scarves/new');
+  await getField(otherTab, 'Design name').waitFor();
+  await waitForSync(otherTab);
+  await context.clock.setSystemTime(Date.now());
+
+  await clickButton(page, 'Save');
+
+  await expect(getPageHeading(page)).toHaveText('Rose');
+  await otherTab.goto(page.url());
+  await expect.poll(() => readImageWidths(otherTab)).toEqual([300, 300]);
 });

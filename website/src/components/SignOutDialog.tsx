@@ -1,16 +1,21 @@
 import { getUnsyncedWarning } from '@silkfold/core/account/accountText';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from './Dialog';
 import { Notice } from './Notice';
 import { useAccountAction } from '../hooks/useAccountAction';
 import { useAccountStore, useServices, useSyncStore } from '../hooks/useStores';
+import { hasUnsavedEdit } from '../services/unsavedEdits';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { photoLoader } = useServices();
   const signOut = useAccountStore((state) => state.signOut);
   const unsyncedWarning = useSyncStore((state) => getUnsyncedWarning(state.unsyncedScarfCount));
   const { isBusy, errorText, runAction } = useAccountAction();
+  const [isEditing, setIsEditing] = useState(false);
+  const losesChanges = isEditing || unsyncedWarning !== null;
+
+  useEffect(() => void hasUnsavedEdit().then(setIsEditing), []);
 
   async function signOutAndReload(): Promise<void> {
     await signOut();
@@ -23,6 +28,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     <>
       <p>Your collection stays in your account, and this browser’s copy of it is removed.</p>
       {unsyncedWarning && <Notice tone="warning">{unsyncedWarning}</Notice>}
+      {isEditing && (
+        <Notice tone="warning">
+          You are still editing a scarf, here or in another tab. Its unsaved changes will be lost.
+        </Notice>
+      )}
       {errorText && <Notice tone="error">{errorText}</Notice>}
     </>
   );
@@ -30,9 +40,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     <ConfirmDialog
       title="Sign out?"
       message={message}
-      confirmLabel={unsyncedWarning ? 'Sign out anyway' : 'Sign out'}
+      confirmLabel={losesChanges ? 'Sign out anyway' : 'Sign out'}
       cancelLabel="Stay signed in"
-      isDestructive={unsyncedWarning !== null}
+      isDestructive={losesChanges}
       isBusy={isBusy}
       onConfirm={() => runAction(signOutAndReload)}
       onCancel={onClose}

@@ -1,5 +1,9 @@
 import { createEditorSession } from '@silkfold/core/editor/editorSession';
-import { createEditorStore, type EditorState } from '@silkfold/core/editor/editorStore';
+import {
+  createEditorStore,
+  selectIsDirty,
+  type EditorState,
+} from '@silkfold/core/editor/editorStore';
 import { deleteAbandonedFiles } from '@silkfold/core/editor/storedSession';
 import type { ScarfFields } from '@silkfold/core/scarf/fields';
 import { createScarfResolver } from '@silkfold/core/scarf/formValidation';
@@ -7,10 +11,11 @@ import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { StoreApi } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import { useServices, useSettingsStore, useStores } from '../../hooks/useStores';
 import { browserPhotoEncoder } from '../../services/browserPhotoEncoder';
+import { hasUnsavedEdit, registerUnsavedEdit } from '../../services/unsavedEdits';
 
 export interface EditorProps {
   editor: StoreApi<EditorState>;
@@ -31,7 +36,9 @@ export function useEditorForm(
     defaultValues: session.values,
     resolver: createScarfResolver(services),
   });
+  const isDirty = useStore(editor, selectIsDirty);
 
+  useEffect(() => (isDirty ? registerUnsavedEdit() : undefined), [isDirty]);
   useEffect(
     () =>
       form.subscribe({
@@ -41,8 +48,12 @@ export function useEditorForm(
     [editor, form],
   );
   useEffect(() => {
-    // A tab that was closed during an edit leaves its photos behind. A failed cleanup runs again with the next edit.
-    deleteAbandonedFiles(services, stores.repository).catch(() => undefined);
+    // A tab that was closed during an edit leaves photo files, which look like those of an open edit.
+    async function deleteFilesOfClosedTabs(): Promise<void> {
+      if (!(await hasUnsavedEdit())) await deleteAbandonedFiles(services, stores.repository);
+    }
+    // A failed cleanup runs again with the next edit.
+    deleteFilesOfClosedTabs().catch(() => undefined);
   }, [services, stores]);
 
   return { editor, form };
