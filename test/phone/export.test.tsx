@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
+import { renderGuestApp, renderSignedInApp, signIn } from '../utils/accountActions';
 import { openExport, runExport } from '../utils/exportActions';
 import { readPdfPages } from '../utils/readPdfPages';
 import { enterText, openTab, pressButton, pressControl, renderApp } from '../utils/renderApp';
@@ -104,6 +105,22 @@ it.each([
   await pressControl('radio', formatName);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('fetches a missing cover through Download now', async () => {
+  const { server } = await renderSignedInApp({ entries: [createIllustratedEntry()] });
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await screen.unmountAsync();
+  const { services } = await renderGuestApp({ server, isPremium: true });
+  services.photoFiles.isDiskFull = true;
+  await signIn(server);
+  await openTab('Settings');
+  await pressButton('Export');
+  services.photoFiles.isDiskFull = false;
+
+  await pressButton('Download now');
+
+  expect(screen.queryByText(/not downloaded yet/)).toBeNull();
 });
 
 it('says how many covers could not be opened', async () => {

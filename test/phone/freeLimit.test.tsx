@@ -8,7 +8,7 @@ import {
   renderSyncedApp,
   searchCollection,
 } from '../utils/collectionScreen';
-import { openTab, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { enterText, openTab, pressButton, pressControl, renderApp } from '../utils/renderApp';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../utils/testEntries';
 
 function findLockedHeading() {
@@ -120,6 +120,20 @@ describe('a sync that moves the open scarf out of the ten', () => {
 
     expect(await findLockedHeading()).toBeOnTheScreen();
     expect(queryAllMentions('Zodiaque')).toHaveLength(0);
+  });
+
+  it('lets its open editor save', async () => {
+    const entries = [...createTestEntries(9), tenthEntry, newerEntry];
+    const { syncRemoteChange } = await renderSyncedApp(entries);
+    await pressButton('Zodiaque');
+    await pressButton('Edit');
+    await enterText('Design name', 'Aube');
+
+    await syncRemoteChange((collection) => collection.restoreScarves([newerEntry.id]));
+    await pressButton('Save');
+    await pressButton(/^Sort by/);
+
+    expect(screen.getByRole('heading', { name: 'Aube' })).toBeOnTheScreen();
   });
 });
 
