@@ -61,6 +61,18 @@ test('signs out every tab', async ({ page, context, signIn }) => {
   await expect.poll(() => readStoredData(otherTab)).toEqual([]);
 });
 
+test('reloads a page restored from the back/forward cache', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('Email').fill(createTestEmail());
+
+  // Playwright disables the cache itself.
+  await page.evaluate(() =>
+    window.dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true })),
+  );
+
+  await expect(page.getByLabel('Email')).toBeEmpty();
+});
+
 test('warns of unsynced changes before sign-out', async ({ page, context, signIn }) => {
   await signIn({ scarves });
   await context.setOffline(true);

@@ -8,6 +8,10 @@ export async function startStores(
   { storage, photoLoader }: WebsiteServices,
 ): Promise<void> {
   storage.subscribeToChanges((keys) => stores.reloadKeys(keys).catch(reportError));
+  // A page in the back/forward cache receives no messages, so it may have missed a sign-out.
+  window.addEventListener('pageshow', ({ persisted }) => {
+    if (persisted) window.location.reload();
+  });
   await stores.loadState();
   stores.startBackgroundTasks();
 
