@@ -50,8 +50,10 @@ describe('a signed-in account', () => {
 
   it('shows the progress of an upload, as does the pill', async () => {
     const { server, backend } = await renderGuestApp({ entries: createEntries() });
-    const heldResponse = backend.holdNextResponse('put');
+    const heldThumbnailResponse = backend.holdNextResponse('put');
     await signIn(server);
+    const heldResponse = backend.holdNextResponse('put');
+    await act(async () => (await heldThumbnailResponse)());
     expect(
       screen.getByRole('progressbar', { name: 'Sending photographs: 1 of 2' }),
     ).toBeOnTheScreen();

@@ -33,7 +33,11 @@ export async function downloadPhotos(
   const failure = await runTransfers(context, {
     step,
     photosPerBatch,
-    needsTransfer: (photo) => photo.deletedAt === null && photo[nameField] === null,
+    needsTransfer: (photo) =>
+      photo.deletedAt === null &&
+      photo[nameField] === null &&
+      // A recovery would upload a lone full image as its own thumbnail.
+      (variant === 'thumbnail' || photo.thumbnailFileName !== null),
     startTransfers: (targets) => targets.map(downloadFile),
   });
   // A photo may have been removed during its download.

@@ -2,15 +2,12 @@ import { isUnacknowledged, needsUpload } from './backlog';
 import { runTransfers, type PhotoChanges, type TransferTarget } from './runTransfers';
 import { SyncError, type SyncFailure } from './syncActivity';
 import type { SyncContext } from './syncContext';
-import { getMediaKey } from '../backend/mediaKeys';
+import { getMediaKey, type PhotoVariant } from '../backend/mediaKeys';
 
-// A batch shares one signing request, and its files are held in memory together.
-const PHOTOS_PER_BATCH = 25;
+// A batch shares one signing request per variant, and its files are held in memory together.
+const PHOTOS_PER_BATCH = 30;
 
-interface MediaFile {
-  key: string;
-  bytes: Uint8Array;
-}
+type MediaFiles = Record<PhotoVariant, { key: string; bytes: Uint8Array }>;
 
 /** Uploads the files of each photo whose document the server has acknowledged. */
 export function uploadPhotos(context: SyncContext): Promise<SyncFailure | null> {
@@ -29,21 +26,34 @@ function startUploads(
   targets: readonly TransferTarget[],
 ): Promise<PhotoChanges>[] {
   const reads = targets.map((target) => readMediaFiles(context, target));
-  const allReads = Promise.allSettled(reads);
-  return reads.map(async (read): Promise<PhotoChanges> => {
+  // Thumbnails go first, because a full image is downloaded only after its thumbnail.
+  const thumbnailUploads = uploadVariant(context, 'thumbnail', reads);
+  return uploadVariant(context, 'full', thumbnailUploads).map((upload) =>
+    upload.then(() => ({ uploadState: 'uploaded' })),
+  );
+}
+
+/** Uploads `variant` of each photo whose previous step has succeeded. */
+function uploadVariant(
+  context: SyncContext,
+  variant: PhotoVariant,
+  previousSteps: readonly Promise<MediaFiles>[],
+): Promise<MediaFiles>[] {
+  const allPreviousSteps = Promise.allSettled(previousSteps);
+  return previousSteps.map(async (previousStep) => {
     // Only calls made in the same tick share a signing request.
-    await allReads;
-    const files = await read;
+    await allPreviousSteps;
+    const files = await previousStep;
     context.assertSessionActive();
-    await Promise.all(files.map(({ key, bytes }) => context.backend.mediaStore.put(key, bytes)));
-    return { uploadState: 'uploaded' };
+    await context.backend.mediaStore.put(files[variant].key, files[variant].bytes);
+    return files;
   });
 }
 
 async function readMediaFiles(
   { photoFiles }: SyncContext,
   target: TransferTarget,
-): Promise<MediaFile[]> {
+): Promise<MediaFiles> {
   const { fileName, thumbnailFileName } = target.photo;
   const fullBytes = fileName === null ? null : await photoFiles.readFile(fileName);
   if (fullBytes === null) {
@@ -54,9 +64,9 @@ async function readMediaFiles(
   }
   const thumbnailBytes =
     thumbnailFileName === null ? null : await photoFiles.readFile(thumbnailFileName);
-  return [
+  return {
     // A missing thumbnail must not keep the photo itself off the server.
-    { key: getMediaKey(target, 'thumbnail'), bytes: thumbnailBytes ?? fullBytes },
-    { key: getMediaKey(target, 'full'), bytes: fullBytes },
-  ];
+    thumbnail: { key: getMediaKey(target, 'thumbnail'), bytes: thumbnailBytes ?? fullBytes },
+    full: { key: getMediaKey(target, 'full'), bytes: fullBytes },
+  };
 }

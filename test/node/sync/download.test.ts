@@ -34,6 +34,16 @@ test('asks again at the next sync for bytes that were not uploaded yet', async (
   expect(deviceB.getPhotoContents(scarfId)).toEqual(deviceA.getPhotoContents(scarfId));
 });
 
+test('fetches no full image while its thumbnail is not found', async () => {
+  const { deviceA, deviceB, scarfId } = await createSyncedDevices();
+  await deviceA.addPhoto(scarfId);
+  deviceB.backend.interceptNextRequest('get', () => null);
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(deviceB.fileNames).toEqual([]);
+});
+
 test.each(['fileName', 'thumbnailFileName'])(
   'downloads an uploaded photo again when the file at its %s is missing',
   async (nameField) => {

@@ -28,6 +28,16 @@ test('marks only the photo that failed', async () => {
   expect(deviceA.syncState).toMatchObject({ failure: 'transfer-failed', pendingPhotoCount: 1 });
 });
 
+test('sends no full image when its thumbnail fails', async () => {
+  const { server, deviceA, scarfId } = await createSyncedDevices();
+  await deviceA.addPhoto(scarfId);
+  deviceA.backend.failNextRequest('put', 'unreachable');
+
+  await deviceA.sync();
+
+  expect([...server.media.keys()]).toEqual([]);
+});
+
 test('sends a failed photo again on retry', async () => {
   const { deviceA, scarfId } = await createSyncedDevices();
   await deviceA.addPhoto(scarfId);
@@ -42,11 +52,11 @@ test('sends a failed photo again on retry', async () => {
 
 test('stops after one batch when the connection is lost', async () => {
   const { deviceA } = await createSyncedDevices();
-  for (const name of ['One', 'Two', 'Three']) await deviceA.addScarf(name, { photoCount: 10 });
+  for (const name of ['A', 'B', 'C', 'D']) await deviceA.addScarf(name, { photoCount: 10 });
   deviceA.backend.failNextRequest('createSignedUrls', 'unreachable');
 
   expect(countRequests(await recordRequests(deviceA), 'createSignedUrls')).toBe(1);
-  expect(deviceA.syncState.pendingPhotoCount).toBe(30);
+  expect(deviceA.syncState.pendingPhotoCount).toBe(40);
 });
 
 test('reports a missing file and uploads the other photos', async () => {
