@@ -61,6 +61,21 @@ test('signs out every tab', async ({ page, context, signIn }) => {
   await expect.poll(() => readStoredData(otherTab)).toEqual([]);
 });
 
+test('removes the search text from another tab’s URL at sign-out', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await signIn({ scarves });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/?q=rose');
+  await waitForSync(otherTab);
+
+  await signOut(page);
+
+  await expect(otherTab).toHaveURL('/');
+});
+
 test('reloads a page restored from the back/forward cache', async ({ page }) => {
   await page.goto('/');
   await page.getByLabel('Email').fill(createTestEmail());

@@ -6,14 +6,33 @@ import {
   clickLink,
   getPageHeading,
   readImageWidths,
+  submitSignInForm,
   waitForSync,
 } from './utils/actions';
 import { dropPhotos, getField } from './utils/editor';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+let account;
+
+/** Removes the Firebase SDK's stored user, then syncs until the SDK's polling has noticed. */
+async function expireOpenSession(page) {
+  await page.evaluate(() => {
+    const request = indexedDB.open('firebaseLocalStorageDb');
+    request.onsuccess = () =>
+      request.result
+        .transaction('firebaseLocalStorage', 'readwrite')
+        .objectStore('firebaseLocalStorage')
+        .clear();
+  });
+  await expect(async () => {
+    await page.evaluate(() => window.dispatchEvent(new Event('focus')));
+    await page.getByText('Please sign in again').waitFor({ timeout: 1_000 });
+  }).toPass();
+}
+
 test.beforeEach(async ({ page, signIn }) => {
-  await signIn({ scarves: [{ designName: 'Earlier' }] });
+  account = await signIn({ scarves: [{ designName: 'Earlier' }] });
   await clickLink(page, 'Add a scarf');
   await getField(page, 'Design name').fill('Rose');
   await dropPhotos(page, ['test/photos/small.png']);
@@ -28,6 +47,18 @@ test('opens an empty form after Add a scarf and Discard', async ({ page }) => {
   await getField(page, 'Design name').fill('Syncope');
   await clickButton(page, 'Save');
   await expect(getPageHeading(page)).toHaveText('Syncope');
+});
+
+test('keeps the form while an expired session is renewed', async ({ page }) => {
+  await expireOpenSession(page);
+  await expect(getField(page, 'Design name')).toBeHidden();
+
+  await submitSignInForm(page, account.email);
+
+  await expect(getField(page, 'Design name')).toHaveValue('Rose');
+  await clickButton(page, 'Save');
+  await expect(getPageHeading(page)).toHaveText('Rose');
+  await expect.poll(() => readImageWidths(page)).toEqual([300, 300]);
 });
 
 test('warns of the form before another tab signs out', async ({ context }) => {

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { Outlet } from 'react-router';
+import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Outlet, useNavigate } from 'react-router';
 
 import { useAccountStore, useSyncStore } from '../hooks/useStores';
 import { preloadPages } from '../navigation/pageLoaders';
@@ -9,7 +9,10 @@ const PRELOAD_DELAY_MS = 1_000;
 
 /** Shows sign-in at the requested URL, so that the requested page follows it. */
 export function RequireSession(): ReactElement {
-  const userId = useAccountStore((state) => state.session?.userId);
+  const navigate = useNavigate();
+  const isSignedIn = useAccountStore((state) => state.session !== null);
+  const pageOwnerId = usePageOwnerId();
+  const previousOwnerIdRef = useRef(pageOwnerId);
   const hasSynced = useSyncStore(
     (state) => state.lastSyncAt !== null && !state.isSyncingRecords && state.failure === null,
   );
@@ -20,5 +23,31 @@ export function RequireSession(): ReactElement {
     return () => clearTimeout(timer);
   }, [hasSynced]);
 
-  return userId === undefined ? <SignInPage /> : <Outlet key={userId} />;
+  // The URL holds the previous owner's search text and filters, also in a tab that did not sign out.
+  useEffect(() => {
+    const previousOwnerId = previousOwnerIdRef.current;
+    previousOwnerIdRef.current = pageOwnerId;
+    if (previousOwnerId && previousOwnerId !== pageOwnerId) void navigate('/', { replace: true });
+  }, [pageOwnerId, navigate]);
+
+  return (
+    <>
+      {!isSignedIn && <SignInPage />}
+      {pageOwnerId !== null && (
+        <Activity key={pageOwnerId} mode={isSignedIn ? 'visible' : 'hidden'}>
+          <Outlet />
+        </Activity>
+      )}
+    </>
+  );
+}
+
+/** Returns the session's user id. It outlasts an expiry, so that an open form is hidden and not lost. */
+function usePageOwnerId(): string | null {
+  const userId = useAccountStore((state) => state.session?.userId ?? null);
+  const hasStoredCollection = useAccountStore((state) => state.lastEmail !== null);
+  const [lastOwnerId, setLastOwnerId] = useState(userId);
+  const ownerId = userId ?? (hasStoredCollection ? lastOwnerId : null);
+  if (ownerId !== lastOwnerId) setLastOwnerId(ownerId);
+  return ownerId;
 }
