@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export const PREVIEW_URL = process.env.SILKFOLD_PREVIEW_URL ?? 'http://localhost:8081';
+const PREVIEW_URL = process.env.SILKFOLD_PREVIEW_URL ?? 'http://localhost:8081';
 
 export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
 

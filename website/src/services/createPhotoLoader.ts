@@ -8,7 +8,7 @@ import { createObjectUrlCache } from './createObjectUrlCache';
 
 const MAX_OBJECT_URL_BYTE_LENGTH = 64 * 1024 * 1024;
 
-export interface PhotoRequest {
+interface PhotoRequest {
   ownerId: string;
   scarfId: string;
   photo: Pick<PhotoImage, 'id' | 'fileName' | 'thumbnailFileName'>;

@@ -5,7 +5,7 @@ import { useSettingsStore, useStores } from '../../hooks/useStores';
 import { createQueryParams } from '../../navigation/queryParams';
 
 const COLLECTION_VIEWS = ['gallery', 'table'] as const;
-export type CollectionView = (typeof COLLECTION_VIEWS)[number];
+type CollectionView = (typeof COLLECTION_VIEWS)[number];
 
 interface CollectionUrl {
   view: CollectionView;
