@@ -65,7 +65,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const useStyles = createStyleHook((colors, colorScheme) => ({
   track: {
     flexDirection: 'row',
     padding: TRACK_PADDING,
@@ -80,5 +80,9 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.input - TRACK_PADDING,
   },
   textSegment: { flex: 1 },
-  selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  selected: {
+    backgroundColor: colors.surface,
+    // A shadow does not show on a dark track.
+    boxShadow: colorScheme === 'dark' ? `inset 0 0 0 1px ${colors.primary}` : SHADOWS.card,
+  },
 }));
