@@ -10,8 +10,8 @@ import { openPreviewPhotoFileStore } from './openPreviewPhotoFileStore';
 import { PreviewRefreshControl } from './PreviewRefreshControl';
 import appConfig from '../../app.json';
 import { createDeviceAppEvents } from '../../src/services/createDeviceAppEvents';
-import { getDeviceRegion } from '../../src/services/getDeviceRegion';
 import type { AppServices } from '../../src/services/services';
+import { getBrowserRegion } from '../../website/src/services/getBrowserRegion';
 import { getBackendPorts, WEBSITE_PORT } from '../backend/ports';
 
 /** Returns the phone's services with a stand-in for each one that a browser lacks. */
@@ -30,7 +30,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     backend: createEmulatorBackend({ host, ports, appName: deviceName }),
     billing: createUnavailableBilling(),
     appEvents: createDeviceAppEvents(),
-    region: getDeviceRegion(),
+    region: getBrowserRegion(),
     // crypto.randomUUID exists only in a secure context, which a LAN address is not.
     createId: () => uuidv4(),
     getTime: () => Date.now(),

@@ -65,7 +65,7 @@ definePhoneScene('restore-completed', { generatedCount: 9 }, async (page) => {
   await page.evaluate(() => {
     const { arrayBuffer } = Blob.prototype;
     Blob.prototype.arrayBuffer = async function readSlowly() {
-      await new Promise((resolve) => setTimeout(resolve, 200));
+      await new Promise((resolve) => setTimeout(resolve, 600));
       return arrayBuffer.call(this);
     };
   });
