@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
 import { getCardNames, searchCollection } from '../utils/collectionScreen';
@@ -164,4 +164,12 @@ describe('unreadable stored values', () => {
     expect(await screen.findByText('1 scarf couldn’t be opened')).toBeOnTheScreen();
     expect(getCardNames()).toHaveLength(scarfCount);
   });
+});
+
+it('gives the list all of 5,000 scarves shortly after launch', async () => {
+  await renderApp({ entries: createTestEntries(5000), isPremium: true });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.UNSAFE_getByProps({ testID: 'scarf-list' }).props.data).toHaveLength(5000);
 });

@@ -9,10 +9,10 @@ import { LockedBanner } from './LockedBanner';
 import { NoResults } from './NoResults';
 import { CARD_MARGIN, ScarfCard } from './ScarfCard';
 import type { CollectionView } from './useCollectionView';
+import { useListEntries } from './useListEntries';
 import { useSearchCacheWarmup } from './useSearchCacheWarmup';
 import type { Selection } from './useSelection';
 import { useStores } from '../../context/AppContext';
-import { useQueryStore } from '../../hooks/useStores';
 
 // Each column appears from its window width. With DRAW_DISTANCE, these keep at most 40 cards mounted.
 const COLUMN_BREAKPOINTS: Record<CollectionView, readonly number[]> = {
@@ -33,7 +33,7 @@ interface ScarfListProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function ScarfList({ view, selection, notices, refreshControl }: ScarfListProps): ReactNode {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const visibleEntries = useQueryStore((state) => state.visibleEntries);
+  const entries = useListEntries();
   const listRef = useScrollResetOnQueryChange();
   const { selectedIds, toggleScarf } = selection;
   const columnCount = COLUMN_BREAKPOINTS[view].filter((minWidth) => width >= minWidth).length;
@@ -66,7 +66,7 @@ export function ScarfList({ view, selection, notices, refreshControl }: ScarfLis
       key={`${view}-${columnCount}`}
       ref={listRef}
       testID="scarf-list"
-      data={visibleEntries}
+      data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={renderCard}
       numColumns={columnCount}
