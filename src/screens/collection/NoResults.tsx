@@ -9,11 +9,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQueryStore } from '../../hooks/useStores';
 
-// In a shorter window, the icon would move the text under the keyboard or the add button.
-const ICON_MIN_WINDOW_HEIGHT = 760;
+// In a shorter window, the icon or locked message would move what follows under the keyboard or the add button.
+const FULL_LAYOUT_MIN_HEIGHT = 760;
 
 export function NoResults(): ReactNode {
-  const { height } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
   const lockedCount = useQueryStore((state) => state.lockedCount);
   const hasFilters = useQueryStore((state) => countSelectedFilters(state.filters) > 0);
   const updateQuery = useQueryStore((state) => state.updateQuery);
@@ -23,9 +23,9 @@ export function NoResults(): ReactNode {
     <View style={styles.container}>
       {lockedCount > 0 ? (
         // The locked banner follows as this state's action.
-        <EmptyState {...text} />
+        <EmptyState title={text.title} message={isCompact ? undefined : text.message} />
       ) : (
-        <EmptyState icon={height < ICON_MIN_WINDOW_HEIGHT ? undefined : 'search-outline'} {...text}>
+        <EmptyState icon={isCompact ? undefined : 'search-outline'} {...text}>
           <Button
             label={hasFilters ? 'Clear search and filters' : 'Clear the search'}
             variant="text"
