@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship ES modules, JSX or Flow, which Jest cannot load untransformed.
 const ESM_PACKAGES = ['p-limit', 'yocto-queue', 'uuid'];
 const NATIVE_PACKAGES = [
@@ -41,6 +43,9 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a phone suite also transforms React Native when the cache is cold.
   testTimeout: 120_000,
+  // Each phone suite loads React Native again, so a worker is replaced before it exhausts its heap.
+  workerIdleMemoryLimit: '1.5GB',
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     createNodeProject('node', [
       '<rootDir>/{core,functions,website,dev,scripts,test/node}/**/*.test.ts',
