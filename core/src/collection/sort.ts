@@ -20,10 +20,13 @@ export const SORT_ORDER_LABELS: Record<SortOrder, string> = {
   year: 'Year',
 };
 
-type EntryComparator = (left: ScarfEntry, right: ScarfEntry) => number;
+interface KeyedEntry {
+  entry: ScarfEntry;
+  key: string | number | null;
+}
 
 interface SortRule {
-  getKey: (scarf: Scarf) => string | number | null;
+  getKey: (scarf: Scarf) => KeyedEntry['key'];
   direction: 1 | -1;
 }
 
@@ -41,21 +44,32 @@ const SORT_RULES: Record<SortOrder, SortRule> = {
 };
 
 /** A missing value sorts last in either direction. Ties go to the newest createdAt, then to the id. */
-function createComparator(sortOrder: SortOrder): EntryComparator {
-  const { getKey, direction } = SORT_RULES[sortOrder];
-  return ({ scarf: left }, { scarf: right }) => {
-    const leftKey = getKey(left);
-    const rightKey = getKey(right);
-    if (leftKey === rightKey)
-      return right.createdAt - left.createdAt || compareText(left.id, right.id);
-    if (leftKey === null) return 1;
-    if (rightKey === null) return -1;
-    return leftKey < rightKey ? -direction : direction;
-  };
+function compareKeyedEntries(
+  left: KeyedEntry,
+  right: KeyedEntry,
+  direction: SortRule['direction'],
+): number {
+  if (left.key === right.key) {
+    return (
+      right.entry.scarf.createdAt - left.entry.scarf.createdAt ||
+      compareText(left.entry.id, right.entry.id)
+    );
+  }
+  if (left.key === null) return 1;
+  if (right.key === null) return -1;
+  return left.key < right.key ? -direction : direction;
+}
+
+function toKeyedEntry(entry: ScarfEntry, { getKey }: SortRule): KeyedEntry {
+  return { entry, key: getKey(entry.scarf) };
 }
 
 export function sortEntries(entries: readonly ScarfEntry[], sortOrder: SortOrder): ScarfEntry[] {
-  return [...entries].sort(createComparator(sortOrder));
+  const rule = SORT_RULES[sortOrder];
+  return entries
+    .map((entry) => toKeyedEntry(entry, rule))
+    .sort((left, right) => compareKeyedEntries(left, right, rule.direction))
+    .map(({ entry }) => entry);
 }
 
 /** Inserts `addedEntries` by binary search, so that a save does not compare the whole collection. */
@@ -64,11 +78,11 @@ export function insertSortedEntries(
   addedEntries: readonly ScarfEntry[],
   sortOrder: SortOrder,
 ): ScarfEntry[] {
-  const compareEntries = createComparator(sortOrder);
+  if (sortedEntries.length === 0) return sortEntries(addedEntries, sortOrder);
   const segments: ScarfEntry[][] = [];
   let startIndex = 0;
   for (const addedEntry of sortEntries(addedEntries, sortOrder)) {
-    const endIndex = findInsertionIndex(sortedEntries, addedEntry, compareEntries);
+    const endIndex = findInsertionIndex(sortedEntries, addedEntry, SORT_RULES[sortOrder]);
     segments.push(sortedEntries.slice(startIndex, endIndex), [addedEntry]);
     startIndex = endIndex;
   }
@@ -78,15 +92,22 @@ export function insertSortedEntries(
 function findInsertionIndex(
   sortedEntries: readonly ScarfEntry[],
   entry: ScarfEntry,
-  compareEntries: EntryComparator,
+  rule: SortRule,
 ): number {
+  const keyedEntry = toKeyedEntry(entry, rule);
   let startIndex = 0;
   let endIndex = sortedEntries.length;
   while (startIndex < endIndex) {
     const middleIndex = Math.floor((startIndex + endIndex) / 2);
     const middleEntry = sortedEntries[middleIndex];
-    if (middleEntry && compareEntries(middleEntry, entry) < 0) startIndex = middleIndex + 1;
-    else endIndex = middleIndex;
+    if (
+      middleEntry &&
+      compareKeyedEntries(toKeyedEntry(middleEntry, rule), keyedEntry, rule.direction) < 0
+    ) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
   }
   return startIndex;
 }
