@@ -64,12 +64,14 @@
   place-content: center;
   justify-items: center;
   gap: var(--space-lg);
+  padding: 48px;
   outline: 2px dashed var(--color-primary);
   outline-offset: -24px;
   background: color-mix(in srgb, var(--color-background) 85%, transparent);
   backdrop-filter: blur(12px);
   color: var(--color-primary);
   font: var(--type-display);
+  text-align: center;
   pointer-events: none;
 }
 
