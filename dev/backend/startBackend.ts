@@ -33,7 +33,7 @@ export async function startBackend(
   try {
     await seedTestAccounts(config, objectFiles);
   } catch (error) {
-    await emulators.stop();
+    await emulators.stopProcess();
     throw error;
   }
   return emulators;

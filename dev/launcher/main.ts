@@ -29,7 +29,7 @@ async function main(): Promise<number> {
   shutdownSignal.addEventListener('abort', () => console.log('\nStopping…'));
   const backend = await startDevBackend(options);
   if (shutdownSignal.aborted) {
-    await backend?.stop();
+    await backend?.stopProcess();
     return 0;
   }
 
@@ -42,14 +42,14 @@ async function main(): Promise<number> {
       : '\nFor a phone, use npm run dev:lan. Press Ctrl-C to stop.\n',
   );
 
-  // Expo reads Ctrl-C as a key and exits by itself, so the end of any part stops the others.
-  const parts = backend ? [...clients, backend] : clients;
+  // Expo reads Ctrl-C as a key and exits by itself, so the exit of any child stops the others.
+  const children = backend ? [...clients, backend] : clients;
   const exitCode = await Promise.race([
     once(shutdownSignal, 'abort').then(() => 0),
-    ...parts.map((part) => part.exited),
+    ...children.map((child) => child.exited),
   ]);
   if (backend) console.log('Saving the dev data…');
-  await Promise.all(parts.map((part) => part.stop()));
+  await Promise.all(children.map((child) => child.stopProcess()));
   return shutdownSignal.aborted ? 0 : exitCode;
 }
 

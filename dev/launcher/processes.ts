@@ -6,7 +6,7 @@ import { OFFLINE_ENVIRONMENT } from '../backend/config';
 export interface RunningProcess {
   /** Resolves with the exit code, which is 1 after a signal. */
   exited: Promise<number>;
-  stop(): Promise<void>;
+  stopProcess(): Promise<void>;
 }
 
 export function startProcess(
@@ -19,7 +19,7 @@ export function startProcess(
   const exited = once(child, 'exit').then(([exitCode]): number => exitCode ?? 1);
   return {
     exited,
-    async stop() {
+    async stopProcess() {
       child.kill('SIGINT');
       await exited;
     },

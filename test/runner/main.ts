@@ -36,10 +36,10 @@ async function main() {
   try {
     shutdownSignal.throwIfAborted();
     const tests = startProcess(command, args, { env: TEST_ENVIRONMENT });
-    shutdownSignal.addEventListener('abort', tests.stop);
+    shutdownSignal.addEventListener('abort', tests.stopProcess);
     return await tests.exited;
   } finally {
-    await backend.stop();
+    await backend.stopProcess();
   }
 }
 

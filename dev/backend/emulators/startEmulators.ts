@@ -6,6 +6,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { writeEmulatorProject } from './writeEmulatorProject';
+import type { RunningProcess } from '../../launcher/processes';
 import { getFunctionUrl, OFFLINE_ENVIRONMENT, type BackendConfig } from '../config';
 import { DEV_PROJECT_ID } from '../ports';
 
@@ -16,11 +17,8 @@ const POLL_INTERVAL_MS = 200;
 // when its stdin closes, which also happens if this process is killed, so no emulator is orphaned.
 const KEEP_ALIVE_COMMAND = `node -e "fs.writeFileSync('${READY_FILE_NAME}', ''); process.stdin.resume()"`;
 
-export interface RunningEmulators {
+export interface RunningEmulators extends RunningProcess {
   logFilePath: string;
-  /** Resolves with the exit code of the Firebase CLI. */
-  exited: Promise<number>;
-  stop(): Promise<void>;
 }
 
 export async function startEmulators(config: BackendConfig): Promise<RunningEmulators> {
@@ -29,7 +27,7 @@ export async function startEmulators(config: BackendConfig): Promise<RunningEmul
   const cli = spawnFirebaseCli(config, projectDirectory, logFilePath);
   const exited = once(cli, 'exit').then(() => cli.exitCode ?? 1);
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     cli.stdin?.end();
     await exited;
   }
@@ -39,10 +37,10 @@ export async function startEmulators(config: BackendConfig): Promise<RunningEmul
     await sleep(POLL_INTERVAL_MS);
   }
   if (!isRunning() || !(await areFunctionsLoaded(config))) {
-    await stop();
+    await stopProcess();
     throw new Error(`The Firebase emulators failed to start:\n${readFileSync(logFilePath)}`);
   }
-  return { logFilePath, exited, stop };
+  return { logFilePath, exited, stopProcess };
 }
 
 function spawnFirebaseCli(config: BackendConfig, cwd: string, logFilePath: string): ChildProcess {
