@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { RADII, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -49,7 +50,7 @@ export function SearchField({
       />
       {value !== '' && (
         <Touchable
-          aria-label="Clear search"
+          aria-label={ACTION_LABELS.clearSearch}
           style={styles.clearButton}
           onPress={() => onChangeText('')}
         >

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { useState, type ReactElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
@@ -50,7 +51,7 @@ export function usePullToSync(): PullToSync {
         isOpen={isPromptOpen}
         title="Sign in to sync"
         message="Keep your scarves and photographs in step across your devices and the website. It’s optional, and there is no password."
-        confirmLabel="Sign in"
+        confirmLabel={ACTION_LABELS.signIn}
         cancelLabel="Not now"
         onConfirm={openAccount}
         onClose={() => setIsPromptOpen(false)}

@@ -4,6 +4,8 @@ import { getBackendErrorReason } from '../backend/BackendError';
 import { formatCount, formatScarfCount } from '../scarf/labels';
 import type { CoreServices } from '../services';
 
+export const SIGN_OUT_TITLE = 'Sign out?';
+
 export const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }> = {
   expired: {
     title: 'Please sign in again',

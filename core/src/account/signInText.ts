@@ -1,11 +1,16 @@
 import { formatCount } from '../scarf/labels';
 
 export const SIGN_IN_TEXT = {
+  emailPlaceholder: 'you@example.com',
   emailHint: 'We email you six digits. There is no password.',
+  sendLabel: 'Send code',
   codeTitle: 'Check your email',
   /** The address follows it. */
   codeInstruction: 'Enter the six digits we sent to',
+  codeLabel: 'Six-digit code',
+  resendLabel: 'Resend code',
   codeResent: 'We’ve sent you a new code.',
+  changeEmailLabel: 'Use a different email',
 };
 
 const SIGN_IN_ERROR_TEXT = {
@@ -45,8 +50,8 @@ export function getSignInErrorText(
   return `${SIGN_IN_ERROR_TEXT[error]} Try again in ${formatCount(minuteCount, 'minute')}.`;
 }
 
-/** Formats `remainingMs` as minutes and seconds, such as "0:42". */
-export function formatCountdown(remainingMs: number): string {
+/** Formats `remainingMs` as minutes and seconds, such as "Resend in 0:42". */
+export function formatResendCountdown(remainingMs: number): string {
   const secondCount = Math.max(0, Math.ceil(remainingMs / 1000));
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+  return `Resend in ${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }

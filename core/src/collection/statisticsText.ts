@@ -2,6 +2,9 @@ import type { CollectionStatistics, YearCount } from './statistics';
 import { getMaxCount } from './statisticsBreakdowns';
 import { formatNumber, formatScarfCount } from '../scarf/labels';
 
+export const SPEND_TITLE = 'Total spend';
+export const ACQUISITIONS_TITLE = 'Acquisitions per year';
+
 export const STATISTICS_TEASER_TEXT = {
   title: 'Your collection, in figures',
   message:

@@ -8,6 +8,10 @@ interface TitledText {
   message: string;
 }
 
+export const EMPTY_COLLECTION_TITLE = 'Add your first scarf';
+export const EMPTY_LOOKBOOK_TITLE = 'Nothing to leaf through';
+export const RECENTLY_DELETED_TITLE = 'Recently deleted';
+
 export const CHANGE_FAILED_MESSAGE =
   'That change couldn’t be saved. Nothing is lost. Free some space on this device and try again.';
 
@@ -83,6 +87,10 @@ export function getRestoredMessage(entries: readonly ScarfEntry[]): string {
 
 export function formatFilterButtonLabel(filterCount: number): string {
   return filterCount > 0 ? `Filter · ${filterCount}` : 'Filter';
+}
+
+export function formatRemoveFilterLabel(filterLabel: string): string {
+  return `Remove filter ${filterLabel}`;
 }
 
 export function formatSortButtonLabel(sortOrder: SortOrder): string {

@@ -1,3 +1,4 @@
+export const PREMIUM_PRODUCT_NAME = 'Silkfold Premium';
 export const PREMIUM_HEADLINE = 'Every scarf,\nalways on view';
 
 /** `icon` is an Ionicons name. */

@@ -1,3 +1,9 @@
+export const SETTING_LABELS = {
+  defaultView: 'Default view',
+  defaultCurrency: 'Default currency',
+  appearance: 'Appearance',
+} as const;
+
 export const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },

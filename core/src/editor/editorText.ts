@@ -29,6 +29,10 @@ export function formatPhotoLabel(photoIndex: number): string {
   return photoIndex === 0 ? 'Photo 1, the cover' : `Photo ${photoIndex + 1}`;
 }
 
+export function formatRemovePhotoLabel(photoIndex: number): string {
+  return `Remove photo ${photoIndex + 1}`;
+}
+
 export function formatImportProgress(completedCount: number, totalCount: number): string {
   return totalCount === 1
     ? 'Adding your photograph'

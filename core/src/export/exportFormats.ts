@@ -38,6 +38,8 @@ export const EXPORT_FORMATS = {
 
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
+export const EXPORT_FAILURE_TITLE = 'The export didn’t finish';
+
 export const LOCKED_EXPORT_TEXT = {
   title: 'Export is part of Premium',
   message: 'Premium turns your whole collection into an illustrated catalogue or a spreadsheet.',

@@ -2,6 +2,7 @@ import type { TitledMessage } from './fileErrorText';
 import type { RowGroups } from './groupRows';
 import type { ImportTaskName, ResultStep } from './importState';
 import type { RunningTask } from './taskRunner';
+import { ACTION_LABELS } from '../content/actionLabels';
 import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
 import type { TaskProgress } from '../utils/timeSlices';
 
@@ -75,7 +76,7 @@ export function listResultActions({ outcome, importedCount }: ResultStep): Resul
   actions.push(
     importedCount > 0
       ? { label: 'Undo import', action: 'undoImport', variant: 'secondary' }
-      : { label: 'Back to the columns', action: 'showMapping', variant: 'secondary' },
+      : { label: ACTION_LABELS.showMapping, action: 'showMapping', variant: 'secondary' },
   );
   return actions;
 }

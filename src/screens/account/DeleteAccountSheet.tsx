@@ -1,4 +1,5 @@
 import { getMissingPhotosWarning } from '@silkfold/core/account/accountText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { SyncFailure } from '@silkfold/core/sync/syncActivity';
 import { useEffect, type ReactNode } from 'react';
 
@@ -42,7 +43,7 @@ export function DeleteAccountSheet({ email, isOpen, onClose }: DeleteAccountShee
   const footer = (
     <>
       <Button
-        label="Delete account"
+        label={ACTION_LABELS.deleteAccount}
         variant="danger"
         disabled={isSyncingRecords}
         isBusy={deletion.isBusy}

@@ -1,5 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { getSignInErrorText, isRetryableError } from '@silkfold/core/account/signInText';
+import {
+  getSignInErrorText,
+  isRetryableError,
+  SIGN_IN_TEXT,
+} from '@silkfold/core/account/signInText';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -37,7 +41,7 @@ export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode
           label="Email"
           value={emailText}
           error={isEmailInvalid ? errorText : null}
-          placeholder="you@example.com"
+          placeholder={SIGN_IN_TEXT.emailPlaceholder}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -48,7 +52,7 @@ export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode
         />
       </Field>
       <Button
-        label={isRetryableError(error) ? 'Retry' : 'Send code'}
+        label={isRetryableError(error) ? 'Retry' : SIGN_IN_TEXT.sendLabel}
         isBusy={signIn.pendingRequest !== null}
         onPress={sendCode}
       />

@@ -1,3 +1,5 @@
+import { SIGN_OUT_TITLE } from '@silkfold/core/account/accountText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatCount } from '@silkfold/core/scarf/labels';
 import type { ReactNode } from 'react';
 
@@ -24,9 +26,9 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode 
   return (
     <ConfirmSheet
       isOpen={isOpen}
-      title="Sign out?"
+      title={SIGN_OUT_TITLE}
       message="Your scarves stay on this device, and you can still edit them. Syncing stops until you sign in again."
-      confirmLabel="Sign out"
+      confirmLabel={ACTION_LABELS.signOut}
       isBusy={signOut.isBusy}
       onConfirm={signOut.run}
       onClose={closeSheet}

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ClaimRefusal } from '@silkfold/core/store/entitlementStore';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
@@ -45,7 +46,11 @@ export function SignedInAccount({ email }: { email: string }): ReactNode {
         <MenuCard
           items={[
             ...websiteItems,
-            { icon: 'log-out-outline', label: 'Sign out', onPress: () => setOpenSheet('sign-out') },
+            {
+              icon: 'log-out-outline',
+              label: ACTION_LABELS.signOut,
+              onPress: () => setOpenSheet('sign-out'),
+            },
           ]}
         />
         <Text variant="small" color="textSecondary" style={styles.footnote}>
@@ -55,7 +60,7 @@ export function SignedInAccount({ email }: { email: string }): ReactNode {
           items={[
             {
               icon: 'trash-outline',
-              label: 'Delete account',
+              label: ACTION_LABELS.deleteAccount,
               isDestructive: true,
               onPress: () => setOpenSheet('delete-account'),
             },

@@ -1,4 +1,5 @@
 import { getAccountFields } from '@silkfold/core/account/accountFields';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -28,7 +29,7 @@ export function SyncDetails(): ReactNode {
         />
       )}
       <Button
-        label="Sync now"
+        label={ACTION_LABELS.syncNow}
         icon="sync-outline"
         isBusy={sync.isSyncingRecords}
         onPress={() => void sync.retryPhotos()}

@@ -1,4 +1,8 @@
-import { formatCountdown, isRetryableError } from '@silkfold/core/account/signInText';
+import {
+  formatResendCountdown,
+  isRetryableError,
+  SIGN_IN_TEXT,
+} from '@silkfold/core/account/signInText';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -37,14 +41,17 @@ export function CodeAction({ onResend, onRetry }: CodeActionProps): ReactNode {
   if (isRetryableError(error)) {
     return <Button label="Retry" icon="refresh" isCompact onPress={onRetry} />;
   }
-  if (error === 'expired-code') return <Button label="Resend code" isCompact onPress={onResend} />;
+  if (error === 'expired-code')
+    return <Button label={SIGN_IN_TEXT.resendLabel} isCompact onPress={onResend} />;
   if (remainingMs <= 0) {
-    return <Button label="Resend code" variant="secondary" isCompact onPress={onResend} />;
+    return (
+      <Button label={SIGN_IN_TEXT.resendLabel} variant="secondary" isCompact onPress={onResend} />
+    );
   }
   return (
     <View style={styles.status}>
       <Text color="textSecondary" style={styles.countdown}>
-        Resend in {formatCountdown(remainingMs)}
+        {formatResendCountdown(remainingMs)}
       </Text>
     </View>
   );

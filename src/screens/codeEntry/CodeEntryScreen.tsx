@@ -82,7 +82,7 @@ export function CodeEntryScreen({ navigation }: RootScreenProps<'CodeEntry'>): R
             />
           )}
           <Button
-            label="Use a different email"
+            label={SIGN_IN_TEXT.changeEmailLabel}
             variant="text"
             isCompact
             onPress={() => navigation.goBack()}

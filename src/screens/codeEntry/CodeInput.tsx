@@ -1,4 +1,5 @@
 import { extractCodeDigits } from '@silkfold/core/account/signInInput';
+import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
@@ -45,7 +46,7 @@ export function CodeInput({ code, isInvalid, isDisabled, onChange }: CodeInputPr
       </View>
       {/* No maxLength: it would cut a pasted "123 456" before the space is removed. */}
       <TextInput
-        aria-label="Six-digit code"
+        aria-label={SIGN_IN_TEXT.codeLabel}
         value={code}
         editable={!isDisabled}
         inputMode="numeric"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { RADII, SHADOWS, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 
@@ -11,7 +12,7 @@ export function AddButton(): ReactNode {
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label="Add a scarf"
+      aria-label={ACTION_LABELS.addScarf}
       style={styles.button}
       onPress={() => navigation.navigate('ScarfEditor')}
     >

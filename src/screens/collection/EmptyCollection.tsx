@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
+import { EMPTY_COLLECTION_TITLE } from '@silkfold/core/content/collection';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -34,12 +36,16 @@ export function EmptyCollection(): ReactNode {
   return (
     <EmptyState
       illustration={illustration}
-      title="Add your first scarf"
+      title={EMPTY_COLLECTION_TITLE}
       message="A photograph, a name and the story of how it came to you. A name is enough to begin."
     >
-      <Button label="Add a scarf" icon="add" onPress={() => navigation.navigate('ScarfEditor')} />
       <Button
-        label="Import a spreadsheet"
+        label={ACTION_LABELS.addScarf}
+        icon="add"
+        onPress={() => navigation.navigate('ScarfEditor')}
+      />
+      <Button
+        label={ACTION_LABELS.importSpreadsheet}
         variant="text"
         isCompact
         onPress={() => navigation.navigate('Import')}

@@ -1,4 +1,5 @@
 import { countSelectedFilters, EMPTY_FILTERS } from '@silkfold/core/collection/filters';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { getNoResultsText } from '@silkfold/core/content/collection';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
@@ -27,7 +28,7 @@ export function NoResults(): ReactNode {
       ) : (
         <EmptyState icon={isCompact ? undefined : 'search-outline'} {...text}>
           <Button
-            label={hasFilters ? 'Clear search and filters' : 'Clear the search'}
+            label={hasFilters ? ACTION_LABELS.clearQuery : 'Clear the search'}
             variant="text"
             isCompact
             onPress={() => updateQuery({ searchText: '', filters: EMPTY_FILTERS })}

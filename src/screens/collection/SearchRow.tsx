@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -46,7 +47,7 @@ function CollectionSearchField(): ReactNode {
   const updateQuery = useQueryStore((state) => state.updateQuery);
   return (
     <SearchField
-      label="Search your scarves"
+      label={ACTION_LABELS.searchScarves}
       placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Search' : undefined}
       value={searchText}
       onChangeText={(text) => updateQuery({ searchText: text })}

@@ -1,4 +1,5 @@
 import { describeSelection, getSelectAllAction } from '@silkfold/core/collection/selection';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ReactNode } from 'react';
 
 import { useSelectedEntries, type Selection } from './useSelection';
@@ -17,7 +18,13 @@ export function SelectionHeader({ selection }: { selection: Selection }): ReactN
   return (
     <StackHeader
       title={title}
-      left={<IconButton icon="close" label="Stop selecting" onPress={selection.endSelection} />}
+      left={
+        <IconButton
+          icon="close"
+          label={ACTION_LABELS.endSelection}
+          onPress={selection.endSelection}
+        />
+      }
       right={
         <Button
           label={selectAllAction.label}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findUnlockingSortOrder } from '@silkfold/core/collection/findUnlockingSortOrder';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatSortButtonLabel } from '@silkfold/core/content/collection';
 import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
@@ -36,7 +37,7 @@ export function LockedScarf({
 
   const footer = (
     <>
-      <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
+      <Button label={ACTION_LABELS.viewPremium} onPress={() => navigation.navigate('Premium')} />
       {sortOrder && (
         <Button
           label={formatSortButtonLabel(sortOrder)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isDeletedEntry } from '@silkfold/core/collection/recentlyDeleted';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { DELETED_SCARF_TEXT, UNKNOWN_SCARF_TEXT } from '@silkfold/core/content/collection';
 import type { ReactNode } from 'react';
 
@@ -33,7 +34,7 @@ export function MissingScarf({ scarfId }: { scarfId: string }): ReactNode {
         <EmptyState icon={isRestorable ? 'trash-outline' : 'search-outline'} {...text}>
           {isRestorable && <Button label="Restore" onPress={() => void restoreScarf()} />}
           <Button
-            label="Go to your collection"
+            label={ACTION_LABELS.goToCollection}
             variant="secondary"
             onPress={() => navigation.popTo('Tabs', { screen: 'Collection' })}
           />

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ export function PhotoPlaceholder({ onAddPhoto }: { onAddPhoto: () => void }): Re
     <View>
       <ScarfImage photo={null} style={styles.image} />
       <Button
-        label="Add a photograph"
+        label={ACTION_LABELS.addPhoto}
         icon="camera-outline"
         variant="text"
         isCompact

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { SPACING, TYPE_SCALE } from '@silkfold/core/theme/tokens';
@@ -65,7 +66,7 @@ export function ScarfDetail({ entry }: { entry: ScarfEntry }): ReactNode {
         </View>
         <ScarfFacts scarf={scarf} />
         <Button
-          label="Open in lookbook"
+          label={ACTION_LABELS.openLookbook}
           icon="book-outline"
           variant="secondary"
           style={styles.lookbookButton}

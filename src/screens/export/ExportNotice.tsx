@@ -1,3 +1,4 @@
+import { EXPORT_FAILURE_TITLE } from '@silkfold/core/export/exportFormats';
 import { formatCoverCount } from '@silkfold/core/export/pdf/covers';
 import { formatCount } from '@silkfold/core/scarf/labels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
@@ -28,7 +29,7 @@ export function ExportNotice({
     return (
       <Notice
         tone="error"
-        title="The export didn’t finish"
+        title={EXPORT_FAILURE_TITLE}
         message="Your collection is safe. Check that this device has some free space, then try again."
       />
     );

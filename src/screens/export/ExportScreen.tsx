@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { EMPTY_EXPORT_TEXT, LOCKED_EXPORT_TEXT } from '@silkfold/core/export/exportFormats';
 import type { ReactNode } from 'react';
 
@@ -20,7 +21,7 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
         <ScreenContent>
           <EmptyState icon="document-text-outline" {...EMPTY_EXPORT_TEXT}>
             <Button
-              label="Add a scarf"
+              label={ACTION_LABELS.addScarf}
               icon="add"
               onPress={() => navigation.navigate('ScarfEditor')}
             />
@@ -30,7 +31,10 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
       {!isPremium && (
         <ScreenContent>
           <EmptyState icon="lock-closed-outline" {...LOCKED_EXPORT_TEXT}>
-            <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
+            <Button
+              label={ACTION_LABELS.viewPremium}
+              onPress={() => navigation.navigate('Premium')}
+            />
           </EmptyState>
         </ScreenContent>
       )}

@@ -1,5 +1,7 @@
 import type { ImportRow } from '@silkfold/core/import/convertRow';
+import { formatNameRowTitle, NAME_ROW_TEXT } from '@silkfold/core/import/nameRowText';
 import { describeCells } from '@silkfold/core/import/previewText';
+import { FORM_LABELS } from '@silkfold/core/scarf/formText';
 import { getDesignNameError, toSingleLine } from '@silkfold/core/scarf/formValidation';
 import { useState, type ReactNode } from 'react';
 
@@ -32,14 +34,14 @@ export function NameSheet({ row, onSave, onClose }: NameSheetProps): ReactNode {
 
   const footer = (
     <>
-      <Button label="Save name" onPress={saveName} />
-      <Button label="Skip this row" variant="secondary" onPress={onClose} />
+      <Button label={NAME_ROW_TEXT.saveLabel} onPress={saveName} />
+      <Button label={NAME_ROW_TEXT.skipLabel} variant="secondary" onPress={onClose} />
     </>
   );
 
   return (
     <Sheet
-      title={`Name row ${form.row?.rowNumber}`}
+      title={form.row ? formatNameRowTitle(form.row) : ''}
       isOpen={row !== null}
       footer={footer}
       onClose={onClose}
@@ -48,7 +50,7 @@ export function NameSheet({ row, onSave, onClose }: NameSheetProps): ReactNode {
         {form.row && describeCells(form.row)}
       </Text>
       <TextField
-        label="Design name"
+        label={FORM_LABELS.designName}
         isInSheet
         autoCapitalize="words"
         enterKeyHint="done"

@@ -1,4 +1,5 @@
 import { canNameRow, type ImportRow } from '@silkfold/core/import/convertRow';
+import { formatNameRowLabel, NAME_ROW_TEXT } from '@silkfold/core/import/nameRowText';
 import {
   describeCells,
   describeFields,
@@ -69,8 +70,8 @@ function InvalidRow({ row, onName }: PreviewRowProps): ReactNode {
         </View>
         {canNameRow(row) && (
           <Chip
-            label="Name it"
-            aria-label={`Name it, row ${row.rowNumber}`}
+            label={NAME_ROW_TEXT.openLabel}
+            aria-label={formatNameRowLabel(row)}
             color="primary"
             onPress={() => onName(row)}
           />

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,7 +15,7 @@ const OPTIONS = [
   {
     source: 'spreadsheet',
     icon: 'grid-outline',
-    title: 'Import a spreadsheet',
+    title: ACTION_LABELS.importSpreadsheet,
     text: 'A CSV file from Excel, Numbers or Google Sheets',
   },
   {

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { TitledMessage } from '@silkfold/core/import/fileErrorText';
 import type { ReactNode } from 'react';
 
@@ -38,7 +39,7 @@ export function RejectedFileView({
     <StatusView
       icon="alert-circle-outline"
       {...text}
-      footer={<Button label="Choose another file" onPress={onChooseFile} />}
+      footer={<Button label={ACTION_LABELS.chooseAnotherFile} onPress={onChooseFile} />}
     />
   );
 }
@@ -47,7 +48,7 @@ export function ViewCollectionButton(): ReactNode {
   const navigation = useNavigation();
   return (
     <Button
-      label="View collection"
+      label={ACTION_LABELS.viewCollection}
       onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Collection' }))}
     />
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatLockedCount } from '@silkfold/core/collection/freeLimit';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -15,7 +16,7 @@ export function LockedPage({ lockedCount }: { lockedCount: number }): ReactNode 
         title={formatLockedCount(lockedCount).replace('— ', '—\n')}
         message="Everything is saved. The free version shows your first ten; Premium opens every page."
       >
-        <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
+        <Button label={ACTION_LABELS.viewPremium} onPress={() => navigation.navigate('Premium')} />
       </EmptyState>
     </ScreenContent>
   );

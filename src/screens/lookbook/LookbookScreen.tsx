@@ -1,3 +1,4 @@
+import { EMPTY_LOOKBOOK_TITLE } from '@silkfold/core/content/collection';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { ReactNode } from 'react';
 
@@ -42,7 +43,7 @@ export function LookbookScreen({ navigation, route }: RootScreenProps<'Lookbook'
         <ScreenContent>
           <EmptyState
             icon="book-outline"
-            title="Nothing to leaf through"
+            title={EMPTY_LOOKBOOK_TITLE}
             message="No scarf matches your search and filters."
           >
             <Button label="Back to the collection" onPress={() => navigation.popTo('Tabs')} />

@@ -1,4 +1,8 @@
-import { PREMIUM_BENEFITS, PREMIUM_HEADLINE } from '@silkfold/core/content/premium';
+import {
+  PREMIUM_BENEFITS,
+  PREMIUM_HEADLINE,
+  PREMIUM_PRODUCT_NAME,
+} from '@silkfold/core/content/premium';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -65,7 +69,7 @@ export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>)
           {height >= MIN_ILLUSTRATED_HEIGHT && <ScarfIllustration variant="premium" />}
           <View style={styles.heading}>
             <Text variant="overline" color="primary" align="center">
-              Silkfold Premium
+              {PREMIUM_PRODUCT_NAME}
             </Text>
             <Text role="heading" variant="display" align="center">
               {PREMIUM_HEADLINE}

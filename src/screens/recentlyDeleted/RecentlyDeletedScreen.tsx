@@ -4,9 +4,11 @@ import {
   getDeletedEntries,
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
   getRestoredMessage,
   NOTHING_DELETED_TEXT,
+  RECENTLY_DELETED_TITLE,
   RETENTION_MESSAGE,
 } from '@silkfold/core/content/collection';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
@@ -57,7 +59,7 @@ export function RecentlyDeletedScreen({
 
   return (
     <Screen>
-      <StackHeader title="Recently deleted" />
+      <StackHeader title={RECENTLY_DELETED_TITLE} />
       {deletedEntries.length > 0 ? (
         <DeletedList
           entries={deletedEntries}
@@ -86,7 +88,12 @@ function DeletedList({ entries, onRestore }: DeletedListProps): ReactNode {
         {RETENTION_MESSAGE}
       </Text>
       {entries.length > 1 && (
-        <Button label="Restore all" variant="text" isCompact onPress={() => onRestore(entries)} />
+        <Button
+          label={ACTION_LABELS.restoreAllScarves}
+          variant="text"
+          isCompact
+          onPress={() => onRestore(entries)}
+        />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PREMIUM_PRODUCT_NAME } from '@silkfold/core/content/premium';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ export function PremiumCard(): ReactNode {
   });
   return (
     <Touchable
-      aria-label="Silkfold Premium"
+      aria-label={PREMIUM_PRODUCT_NAME}
       accessibilityValue={{ text: subtitle }}
       style={styles.card}
       onPress={() => navigation.navigate('Premium')}
@@ -28,7 +29,7 @@ export function PremiumCard(): ReactNode {
       <BrandMark size={44} color="onPrimary" />
       <View style={layoutStyles.fill}>
         <Text variant="heading" color="onPrimary">
-          Silkfold Premium
+          {PREMIUM_PRODUCT_NAME}
         </Text>
         <Text variant="small" color="onPrimary">
           {subtitle}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getDeletedEntries } from '@silkfold/core/collection/recentlyDeleted';
-import { APPEARANCE_OPTIONS } from '@silkfold/core/content/settings';
+import { RECENTLY_DELETED_TITLE } from '@silkfold/core/content/collection';
+import { APPEARANCE_OPTIONS, SETTING_LABELS } from '@silkfold/core/content/settings';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { getCurrencySymbol } from '@silkfold/core/scarf/money';
 import type { Settings } from '@silkfold/core/store/settingsStore';
@@ -50,17 +51,17 @@ export function SettingsScreen(): ReactNode {
       <ScreenContent>
         <PremiumCard />
         <Card>
-          <Field label="Default view">
+          <Field label={SETTING_LABELS.defaultView}>
             <SegmentedControl
-              label="Default view"
+              label={SETTING_LABELS.defaultView}
               options={VIEW_OPTIONS}
               value={settings.defaultView}
               onChange={(defaultView) => saveSettings({ defaultView })}
             />
           </Field>
-          <Field label="Appearance">
+          <Field label={SETTING_LABELS.appearance}>
             <SegmentedControl
-              label="Appearance"
+              label={SETTING_LABELS.appearance}
               options={APPEARANCE_OPTIONS}
               value={settings.appearance}
               onChange={(appearance) => saveSettings({ appearance })}
@@ -71,7 +72,7 @@ export function SettingsScreen(): ReactNode {
           items={[
             {
               icon: 'cash-outline',
-              label: 'Default currency',
+              label: SETTING_LABELS.defaultCurrency,
               value: formatCurrency(settings.defaultCurrency, locale),
               onPress: () => setIsCurrencySheetOpen(true),
             },
@@ -83,7 +84,7 @@ export function SettingsScreen(): ReactNode {
             },
             {
               icon: 'trash-outline',
-              label: 'Recently deleted',
+              label: RECENTLY_DELETED_TITLE,
               value: deletedCount > 0 ? formatNumber(deletedCount) : undefined,
               onPress: () => navigation.navigate('RecentlyDeleted'),
             },

@@ -1,6 +1,10 @@
 import type { CollectionStatistics } from '@silkfold/core/collection/statistics';
 import { getMaxCount } from '@silkfold/core/collection/statisticsBreakdowns';
-import { describeAcquisitions, formatChartCaption } from '@silkfold/core/collection/statisticsText';
+import {
+  ACQUISITIONS_TITLE,
+  describeAcquisitions,
+  formatChartCaption,
+} from '@silkfold/core/collection/statisticsText';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +19,6 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 
-const TITLE = 'Acquisitions per year';
 const LABEL_CHARACTER_WIDTH = 9;
 const SHORT_YEAR_LENGTH = 3;
 
@@ -35,7 +38,7 @@ export function AcquisitionsCard({ statistics }: { statistics: CollectionStatist
   return (
     <Card>
       <Text role="heading" variant="heading">
-        {TITLE}
+        {ACQUISITIONS_TITLE}
       </Text>
       {acquisitions.length > 0 && (
         <View role="img" accessible aria-label={describeAcquisitions(acquisitions)}>
@@ -57,7 +60,7 @@ export function AcquisitionsCard({ statistics }: { statistics: CollectionStatist
         />
       )}
       <CountSheet
-        title={TITLE}
+        title={ACQUISITIONS_TITLE}
         isOpen={isSheetOpen}
         rows={[...acquisitions].reverse()}
         renderRow={({ year, count }) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BreakdownRow } from '@silkfold/core/collection/statisticsBreakdowns';
 import { EMPTY_STATISTICS_TEXT } from '@silkfold/core/collection/statisticsText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ReactNode } from 'react';
 
 import { AcquisitionsCard } from './AcquisitionsCard';
@@ -28,7 +29,7 @@ export function Dashboard(): ReactNode {
       <ScreenContent>
         <EmptyState icon="stats-chart-outline" {...EMPTY_STATISTICS_TEXT}>
           <Button
-            label="Add a scarf"
+            label={ACTION_LABELS.addScarf}
             icon="add"
             onPress={() => navigation.navigate('ScarfEditor')}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { TEASER_CHART } from '@silkfold/core/collection/statisticsChart';
 import { STATISTICS_TEASER_TEXT } from '@silkfold/core/collection/statisticsText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -25,7 +26,7 @@ export function Teaser(): ReactNode {
   return (
     <ScreenContent>
       <EmptyState illustration={<TeaserIllustration />} {...STATISTICS_TEASER_TEXT}>
-        <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />
+        <Button label={ACTION_LABELS.viewPremium} onPress={() => navigation.navigate('Premium')} />
       </EmptyState>
     </ScreenContent>
   );

@@ -1,5 +1,9 @@
 import type { CollectionStatistics } from '@silkfold/core/collection/statistics';
-import { formatSpendFootnote, formatWantCount } from '@silkfold/core/collection/statisticsText';
+import {
+  formatSpendFootnote,
+  formatWantCount,
+  SPEND_TITLE,
+} from '@silkfold/core/collection/statisticsText';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { formatPrice } from '@silkfold/core/scarf/money';
 import { SPACING } from '@silkfold/core/theme/tokens';
@@ -52,7 +56,7 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
       </Card>
       <Card accessible style={[styles.card, isStacked && styles.fullWidth]}>
         <Text variant="overline" color="textSecondary">
-          Total spend
+          {SPEND_TITLE}
         </Text>
         <Text variant={mainTotal.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{mainTotal}</Text>
         <View style={isStacked && styles.grid}>

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { add } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -15,7 +16,7 @@ export function NoScarvesState(props: {
     <FirstSyncGate>
       <EmptyState {...props}>
         <ButtonLink to="/scarves/new" icon={add}>
-          Add a scarf
+          {ACTION_LABELS.addScarf}
         </ButtonLink>
       </EmptyState>
     </FirstSyncGate>

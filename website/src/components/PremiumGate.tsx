@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ReactNode } from 'react';
 
 import { ButtonLink } from './Button';
@@ -23,7 +24,7 @@ export function PremiumGate({
   if (isPremium) return children;
   return (
     <EmptyState illustration={illustration} title={title} message={message}>
-      <ButtonLink to="/premium">See Premium</ButtonLink>
+      <ButtonLink to="/premium">{ACTION_LABELS.viewPremium}</ButtonLink>
     </EmptyState>
   );
 }

@@ -1,4 +1,5 @@
-import { getUnsyncedWarning } from '@silkfold/core/account/accountText';
+import { getUnsyncedWarning, SIGN_OUT_TITLE } from '@silkfold/core/account/accountText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from './Dialog';
@@ -38,9 +39,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   );
   return (
     <ConfirmDialog
-      title="Sign out?"
+      title={SIGN_OUT_TITLE}
       message={message}
-      confirmLabel={losesChanges ? 'Sign out anyway' : 'Sign out'}
+      confirmLabel={losesChanges ? 'Sign out anyway' : ACTION_LABELS.signOut}
       cancelLabel="Stay signed in"
       isDestructive={losesChanges}
       isBusy={isBusy}

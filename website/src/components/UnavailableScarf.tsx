@@ -1,5 +1,6 @@
 import { findUnlockingSortOrder } from '@silkfold/core/collection/findUnlockingSortOrder';
 import { isDeletedEntry } from '@silkfold/core/collection/recentlyDeleted';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
   DELETED_SCARF_TEXT,
   formatSortButtonLabel,
@@ -33,7 +34,7 @@ export function UnavailableScarf({ scarfId }: { scarfId: string }): ReactElement
     <FirstSyncGate>
       <EmptyState icon={searchOutline} titleTag="h1" {...UNKNOWN_SCARF_TEXT}>
         <DocumentTitle title="Scarf not found" />
-        <ButtonLink to="/">Go to your collection</ButtonLink>
+        <ButtonLink to="/">{ACTION_LABELS.goToCollection}</ButtonLink>
       </EmptyState>
     </FirstSyncGate>
   );
@@ -50,7 +51,7 @@ function LockedScarf({ scarfId }: { scarfId: string }): ReactElement {
       {...LOCKED_SCARF_TEXT}
     >
       <DocumentTitle title="Locked scarf" />
-      <ButtonLink to="/premium">See Premium</ButtonLink>
+      <ButtonLink to="/premium">{ACTION_LABELS.viewPremium}</ButtonLink>
       {sortOrder && (
         <ButtonLink variant="secondary" to={`?${createQueryParams({ sortOrder })}`}>
           {formatSortButtonLabel(sortOrder)}
@@ -68,7 +69,7 @@ function DeletedScarf({ scarfId }: { scarfId: string }): ReactElement {
       <DocumentTitle title="Deleted scarf" />
       <Button onClick={() => restoreScarves([scarfId]).catch(showSaveErrorToast)}>Restore</Button>
       <ButtonLink variant="secondary" to={appendQuery('/')}>
-        Go to your collection
+        {ACTION_LABELS.goToCollection}
       </ButtonLink>
     </EmptyState>
   );

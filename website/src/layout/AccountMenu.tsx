@@ -1,3 +1,5 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
+import { RECENTLY_DELETED_TITLE } from '@silkfold/core/content/collection';
 import {
   diamondOutline,
   downloadOutline,
@@ -16,8 +18,8 @@ import { SignOutDialog } from '../components/SignOutDialog';
 
 const MENU_LINKS = [
   { path: '/settings', label: 'Settings', icon: settingsOutline },
-  { path: '/import', label: 'Import a spreadsheet', icon: downloadOutline },
-  { path: '/deleted', label: 'Recently deleted', icon: trashOutline },
+  { path: '/import', label: ACTION_LABELS.importSpreadsheet, icon: downloadOutline },
+  { path: '/deleted', label: RECENTLY_DELETED_TITLE, icon: trashOutline },
   { path: '/premium', label: 'Premium', icon: diamondOutline },
   { path: '/privacy', label: 'Privacy', icon: shieldCheckmarkOutline },
 ];
@@ -45,7 +47,7 @@ export function AccountMenu({ email }: { email: string }): ReactElement {
         ))}
         <MenuSeparator />
         <MenuItem icon={logOutOutline} onSelect={() => setIsConfirmingSignOut(true)}>
-          Sign out
+          {ACTION_LABELS.signOut}
         </MenuItem>
       </Menu>
       {isConfirmingSignOut && <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />}

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { add } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link, NavLink, useLocation } from 'react-router';
@@ -21,7 +22,7 @@ export function Header(): ReactElement {
       <div className={styles.bar}>
         <Logo />
         <ButtonLink to="/" variant="secondary">
-          Sign in
+          {ACTION_LABELS.signIn}
         </ButtonLink>
       </div>
     );
@@ -41,7 +42,7 @@ export function Header(): ReactElement {
       <SyncPill className={styles.syncPill} />
       <div className={styles.actions}>
         <ButtonLink to={appendQuery('/scarves/new')} icon={add} className={styles.addButton}>
-          <span>Add a scarf</span>
+          <span>{ACTION_LABELS.addScarf}</span>
         </ButtonLink>
         <AccountMenu email={email} />
       </div>

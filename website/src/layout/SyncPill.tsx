@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { getSyncStatus } from '@silkfold/core/sync/syncStatus';
 import { SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
 import type { ReactElement } from 'react';
@@ -24,7 +25,7 @@ export function SyncPill({ className }: { className?: string }): ReactElement {
   return (
     <button
       type="button"
-      title="Sync now"
+      title={ACTION_LABELS.syncNow}
       // Routine syncs run on every focus, so only a problem is announced.
       aria-live={sync.failure === null ? 'off' : 'polite'}
       data-tone={status.tone}

@@ -1,4 +1,4 @@
-import { formatPhotoLabel } from '@silkfold/core/editor/editorText';
+import { formatPhotoLabel, formatRemovePhotoLabel } from '@silkfold/core/editor/editorText';
 import type { PhotoImage } from '@silkfold/core/scarf/schema';
 import { RADII, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
@@ -47,7 +47,7 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps): ReactNode 
         </Sortable.Touchable>
       </Sortable.Handle>
       <Touchable
-        aria-label={`Remove photo ${index + 1}`}
+        aria-label={formatRemovePhotoLabel(index)}
         hitSlop={(SIZES.touchTarget - REMOVE_BUTTON_SIZE) / 2}
         style={styles.removeButton}
         onPress={() => removePhoto(photo.id)}

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { describePhotoFailures } from '@silkfold/core/editor/editorText';
 import { MAX_PHOTO_COUNT } from '@silkfold/core/scarf/photos';
 import type { ReactNode } from 'react';
@@ -52,7 +53,7 @@ export function PhotosCard(): ReactNode {
         <PermissionNotice permissions={permissions}>{sourceButtons}</PermissionNotice>
       )}
 
-      <Sheet title="Add a photograph" isOpen={overlay === 'sources'} onClose={closeOverlay}>
+      <Sheet title={ACTION_LABELS.addPhoto} isOpen={overlay === 'sources'} onClose={closeOverlay}>
         {sourceButtons}
       </Sheet>
       <CameraModal

@@ -1,5 +1,6 @@
 import { listActiveFilters } from '@silkfold/core/collection/activeFilters';
 import { EMPTY_FILTERS, toggleFilterValue } from '@silkfold/core/collection/filters';
+import { formatRemoveFilterLabel } from '@silkfold/core/content/collection';
 import { close } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -22,7 +23,7 @@ export function ActiveFilters(): ReactElement | null {
         <Button
           key={`${field}:${value}`}
           size="small"
-          aria-label={`Remove filter ${label}`}
+          aria-label={formatRemoveFilterLabel(label)}
           onClick={() => changeQuery({ filters: toggleFilterValue(filters, field, value) })}
         >
           <span className="truncate">{label}</span>

@@ -1,6 +1,8 @@
 import { EMPTY_FILTERS } from '@silkfold/core/collection/filters';
 import { warmSearchCache } from '@silkfold/core/collection/search';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
+  EMPTY_COLLECTION_TITLE,
   getNoResultsText,
   getUnreadableText,
   PREMIUM_ENDED_TEXT,
@@ -96,7 +98,7 @@ function NoResults({ lockedCount }: { lockedCount: number }): ReactElement {
         variant="secondary"
         onClick={() => changeQuery({ searchText: '', filters: EMPTY_FILTERS })}
       >
-        Clear search and filters
+        {ACTION_LABELS.clearQuery}
       </Button>
     </EmptyState>
   );
@@ -108,14 +110,14 @@ function EmptyCollection(): ReactElement {
       <EmptyState
         illustration={<ScarfFan variant="welcome" />}
         titleTag="h1"
-        title="Add your first scarf"
+        title={EMPTY_COLLECTION_TITLE}
         message="A name is enough to begin. If your scarves are already in the app, sign in there with the same email address and they will appear here."
       >
         <ButtonLink to="/scarves/new" icon={add}>
-          Add a scarf
+          {ACTION_LABELS.addScarf}
         </ButtonLink>
         <ButtonLink to="/import" variant="secondary">
-          Import a spreadsheet
+          {ACTION_LABELS.importSpreadsheet}
         </ButtonLink>
       </EmptyState>
     </FirstSyncGate>

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { closeCircle, searchOutline } from 'ionicons/icons';
 import { useRef, type ReactElement } from 'react';
 
@@ -30,9 +31,9 @@ export function SearchField(): ReactElement {
       <TextField
         ref={inputRef}
         type="search"
-        label="Search your scarves"
+        label={ACTION_LABELS.searchScarves}
         isLabelHidden
-        placeholder="Search your scarves"
+        placeholder={ACTION_LABELS.searchScarves}
         aria-keyshortcuts="/"
         autoComplete="off"
         spellCheck={false}
@@ -52,7 +53,7 @@ export function SearchField(): ReactElement {
       ) : (
         <button
           type="button"
-          aria-label="Clear search"
+          aria-label={ACTION_LABELS.clearSearch}
           className={styles.clearButton}
           onClick={clearSearch}
         >

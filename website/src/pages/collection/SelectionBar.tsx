@@ -1,5 +1,6 @@
 import { describeSelection, getSelectAllAction } from '@silkfold/core/collection/selection';
 import { setStatusWithUndo } from '@silkfold/core/collection/undoableChanges';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SCARF_STATUSES, type ScarfStatus } from '@silkfold/core/scarf/fields';
 import { close, pricetagOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
@@ -31,13 +32,18 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
 
   const statusButton = (
     <Button variant="secondary" size="small" icon={pricetagOutline} disabled={isEmpty}>
-      Change status
+      {ACTION_LABELS.changeStatus}
     </Button>
   );
   return (
     <section aria-label="Selection" data-bottom-bar className={styles.bar}>
       <div className={styles.group}>
-        <IconButton icon={close} label="Stop selecting" variant="text" onClick={endSelection} />
+        <IconButton
+          icon={close}
+          label={ACTION_LABELS.endSelection}
+          variant="text"
+          onClick={endSelection}
+        />
         <p role="status" className={styles.count}>
           {describeSelection(selectedEntries)}
         </p>

@@ -1,4 +1,5 @@
 import { SORT_ORDER_LABELS, SORT_ORDERS, type SortOrder } from '@silkfold/core/collection/sort';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatResultCount } from '@silkfold/core/content/collection';
 import { clsx } from 'clsx';
 import { bookOutline, checkmarkCircleOutline, gridOutline, listOutline } from 'ionicons/icons';
@@ -35,7 +36,7 @@ export function Toolbar({ selection }: { selection: Selection }): ReactElement {
         <SearchField />
         <FilterDrawer buttonClassName={clsx(styles.outlinedButton, styles.filterButton)} />
         <SelectField
-          label="Sort by"
+          label={ACTION_LABELS.sortScarves}
           isLabelHidden
           className={styles.sort}
           value={sortOrder}

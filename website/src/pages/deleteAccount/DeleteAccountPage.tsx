@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
   checkmarkCircleOutline,
   cloudOfflineOutline,
@@ -73,7 +74,7 @@ export function DeleteAccountPage(): ReactElement {
         <ConfirmDialog
           title="Delete this account for good?"
           message={`Everything that we hold for ${email} will be removed, and cannot be brought back.`}
-          confirmLabel="Delete account"
+          confirmLabel={ACTION_LABELS.deleteAccount}
           cancelLabel="Keep my account"
           isDestructive
           onConfirm={() => runAction(confirmDeletion)}

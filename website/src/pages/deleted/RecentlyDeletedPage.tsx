@@ -3,9 +3,11 @@ import {
   getDeletedEntries,
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
   getRestoredMessage,
   NOTHING_DELETED_TEXT,
+  RECENTLY_DELETED_TITLE,
   RETENTION_MESSAGE,
 } from '@silkfold/core/content/collection';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
@@ -37,12 +39,12 @@ export function RecentlyDeletedPage(): ReactElement {
 
   const restoreAllButton = deletedEntries.length > 1 && (
     <Button variant="secondary" onClick={() => restoreEntries(deletedEntries)}>
-      Restore all
+      {ACTION_LABELS.restoreAllScarves}
     </Button>
   );
   return (
     <Page
-      title="Recently deleted"
+      title={RECENTLY_DELETED_TITLE}
       description={RETENTION_MESSAGE}
       backLink={<BackLink to="/">Collection</BackLink>}
       actions={restoreAllButton}

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatPosition } from '@silkfold/core/scarf/labels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
@@ -30,7 +31,7 @@ export function PhotoViewer({ entry }: { entry: ScarfEntry }): ReactElement {
             icon={imagesOutline}
             className={styles.addPhotoLink}
           >
-            Add a photograph
+            {ACTION_LABELS.addPhoto}
           </ButtonLink>
         </div>
       </div>
@@ -55,7 +56,7 @@ export function PhotoViewer({ entry }: { entry: ScarfEntry }): ReactElement {
       )}
       <button
         type="button"
-        aria-label="Enlarge photograph"
+        aria-label={ACTION_LABELS.enlargePhoto}
         aria-haspopup="dialog"
         className={styles.stage}
         style={{ '--aspect-ratio': photo.width / photo.height } as CSSProperties}

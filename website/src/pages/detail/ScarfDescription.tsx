@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatTimestampDate } from '@silkfold/core/scarf/dates';
 import { getAcquisitionFields, getDesignFields } from '@silkfold/core/scarf/labels';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
@@ -60,7 +61,7 @@ function ScarfActions({ entry }: { entry: ScarfEntry }): ReactElement {
         to={appendQuery(`/lookbook/${entry.id}`)}
         state={{ isFromDetail: true }}
       >
-        Open in lookbook
+        {ACTION_LABELS.openLookbook}
       </ButtonLink>
       <Button
         variant="dangerText"

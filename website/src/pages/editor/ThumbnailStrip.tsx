@@ -12,7 +12,7 @@ import {
 import { SortableContext, sortableKeyboardCoordinates, useSortable } from '@dnd-kit/sortable';
 import { CSS } from '@dnd-kit/utilities';
 import { getRemainingPhotoCount } from '@silkfold/core/editor/editorSession';
-import { formatPhotoLabel } from '@silkfold/core/editor/editorText';
+import { formatPhotoLabel, formatRemovePhotoLabel } from '@silkfold/core/editor/editorText';
 import { clsx } from 'clsx';
 import { add, close } from 'ionicons/icons';
 import type { ReactElement, ReactNode } from 'react';
@@ -149,7 +149,7 @@ function SortableThumbnail({
       </button>
       <button
         type="button"
-        aria-label={`Remove photo ${index + 1}`}
+        aria-label={formatRemovePhotoLabel(index)}
         className={styles.removeButton}
         onClick={onRemove}
       >

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { compassOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -14,7 +15,7 @@ export function NotFoundPage(): ReactElement {
       message="The address may be mistyped or out of date."
     >
       <DocumentTitle title="Page not found" />
-      <ButtonLink to="/">Go to your collection</ButtonLink>
+      <ButtonLink to="/">{ACTION_LABELS.goToCollection}</ButtonLink>
     </EmptyState>
   );
 }

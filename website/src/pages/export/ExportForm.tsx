@@ -1,4 +1,8 @@
-import { EXPORT_FORMATS, formatExportProgress } from '@silkfold/core/export/exportFormats';
+import {
+  EXPORT_FAILURE_TITLE,
+  EXPORT_FORMATS,
+  formatExportProgress,
+} from '@silkfold/core/export/exportFormats';
 import { formatCoverCount } from '@silkfold/core/export/pdf/covers';
 import { getVolume } from '@silkfold/core/export/pdf/volumes';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
@@ -37,7 +41,7 @@ export function ExportForm({ entries }: { entries: readonly ScarfEntry[] }): Rea
           )}
         </fieldset>
         {task.status === 'failed' && (
-          <Notice tone="error" title="The export didn’t finish">
+          <Notice tone="error" title={EXPORT_FAILURE_TITLE}>
             Your collection is safe. Check your connection, then try again.
           </Notice>
         )}

@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { createImportStore } from '@silkfold/core/import/importStore';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -21,7 +22,7 @@ export function ImportPage(): ReactElement {
   // Rows that are already in the account can be recognised only after the first sync.
   return (
     <FirstSyncGate>
-      <Page title="Import a spreadsheet" actions={<StepList step={step} />}>
+      <Page title={ACTION_LABELS.importSpreadsheet} actions={<StepList step={step} />}>
         {!('mapping' in step) && <FileChoice step={step} onOpenFile={store.getState().openFile} />}
         {step.name === 'mapping' && <MappingView store={store} step={step} />}
         {step.name === 'preview' && <PreviewView store={store} step={step} />}

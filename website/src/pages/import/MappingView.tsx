@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ImportState, MappingStep } from '@silkfold/core/import/importState';
 import {
   describeTable,
@@ -58,7 +59,7 @@ export function MappingView({ store, step }: MappingViewProps): ReactElement {
             variant="text"
             onClick={enteredNames.size > 0 ? () => setIsConfirming(true) : closeFile}
           >
-            Choose another file
+            {ACTION_LABELS.chooseAnotherFile}
           </Button>
         </ImportActions>
       </Card>

@@ -1,5 +1,7 @@
 import type { ImportRow } from '@silkfold/core/import/convertRow';
+import { formatNameRowTitle, NAME_ROW_TEXT } from '@silkfold/core/import/nameRowText';
 import { describeCells } from '@silkfold/core/import/previewText';
+import { FORM_LABELS } from '@silkfold/core/scarf/formText';
 import { getDesignNameError, toSingleLine } from '@silkfold/core/scarf/formValidation';
 import { useId, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -28,19 +30,19 @@ export function NameDialog({ row, onSave, onClose }: NameDialogProps): ReactElem
   const actions = (
     <>
       <Button variant="secondary" onClick={onClose}>
-        Skip this row
+        {NAME_ROW_TEXT.skipLabel}
       </Button>
       <Button type="submit" form={formId}>
-        Save name
+        {NAME_ROW_TEXT.saveLabel}
       </Button>
     </>
   );
 
   return (
-    <Dialog title={`Name row ${row.rowNumber}`} actions={actions} onClose={onClose}>
+    <Dialog title={formatNameRowTitle(row)} actions={actions} onClose={onClose}>
       <form id={formId} onSubmit={saveName}>
         <TextField
-          label="Design name"
+          label={FORM_LABELS.designName}
           hint={describeCells(row)}
           autoComplete="off"
           error={formState.errors.designName?.message}

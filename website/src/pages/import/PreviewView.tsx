@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ImportRow } from '@silkfold/core/import/convertRow';
 import { getInitialGroupName, ROW_GROUP_NAMES } from '@silkfold/core/import/groupRows';
 import type { ImportState, PreviewStep } from '@silkfold/core/import/importState';
@@ -92,7 +93,7 @@ function ImportSummary({ store, step }: PreviewViewProps): ReactElement {
           {getImportLabel(groups)}
         </Button>
         <Button variant="text" onClick={showMapping}>
-          Back to the columns
+          {ACTION_LABELS.showMapping}
         </Button>
       </ImportActions>
     </Card>

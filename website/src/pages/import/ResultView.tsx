@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ImportState, ResultStep } from '@silkfold/core/import/importState';
 import { getResultText, listResultActions } from '@silkfold/core/import/resultText';
 import { alertCircleOutline, arrowUndoOutline, pauseOutline } from 'ionicons/icons';
@@ -33,7 +34,7 @@ export function ResultView({ store, step }: ResultViewProps): ReactElement {
         <ImportActions store={store}>
           {isCompleted && (
             <ButtonLink to="/" size="large">
-              View collection
+              {ACTION_LABELS.viewCollection}
             </ButtonLink>
           )}
           {listResultActions(step).map(({ label, action, variant }) => (

@@ -1,5 +1,6 @@
 import { canNameRow, type ImportRow } from '@silkfold/core/import/convertRow';
 import type { RowGroupName } from '@silkfold/core/import/groupRows';
+import { formatNameRowLabel, NAME_ROW_TEXT } from '@silkfold/core/import/nameRowText';
 import {
   describeCells,
   describeFields,
@@ -78,10 +79,10 @@ function InvalidRow({ row, onName }: RowProps): ReactElement {
         <Button
           variant="secondary"
           size="small"
-          aria-label={`Name it, row ${row.rowNumber}`}
+          aria-label={formatNameRowLabel(row)}
           onClick={() => onName(row)}
         >
-          Name it
+          {NAME_ROW_TEXT.openLabel}
         </Button>
       )}
     </>

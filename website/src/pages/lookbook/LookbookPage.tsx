@@ -1,3 +1,4 @@
+import { EMPTY_LOOKBOOK_TITLE } from '@silkfold/core/content/collection';
 import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import { bookOutline, close } from 'ionicons/icons';
 import type { ReactElement } from 'react';
@@ -56,7 +57,7 @@ function EmptyLookbook(): ReactElement {
       <EmptyState
         icon={bookOutline}
         titleTag="h1"
-        title="Nothing to leaf through"
+        title={EMPTY_LOOKBOOK_TITLE}
         message="The lookbook shows the scarves that match your search and filters, one at a time."
       />
     </FirstSyncGate>

@@ -1,5 +1,10 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { PREMIUM_ENDED_TEXT } from '@silkfold/core/content/collection';
-import { PREMIUM_BENEFITS, PREMIUM_HEADLINE } from '@silkfold/core/content/premium';
+import {
+  PREMIUM_BENEFITS,
+  PREMIUM_HEADLINE,
+  PREMIUM_PRODUCT_NAME,
+} from '@silkfold/core/content/premium';
 import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
 import { formatTimestampDate } from '@silkfold/core/scarf/dates';
 import { clsx } from 'clsx';
@@ -44,7 +49,7 @@ export function PremiumPage(): ReactElement {
       <ScarfFan variant="premium" />
       <div className={styles.content}>
         <div>
-          <p className={clsx('overline', styles.productName)}>Silkfold Premium</p>
+          <p className={clsx('overline', styles.productName)}>{PREMIUM_PRODUCT_NAME}</p>
           <h1 className={styles.headline}>{PREMIUM_HEADLINE}</h1>
         </div>
         <FeatureList features={BENEFITS} />
@@ -67,7 +72,7 @@ function ActivePremium(): ReactElement {
         Thank you for supporting Silkfold.
       </Notice>
       <ButtonLink to="/" size="large">
-        Go to your collection
+        {ACTION_LABELS.goToCollection}
       </ButtonLink>
     </>
   );

@@ -1,4 +1,5 @@
 import { getAccountFields } from '@silkfold/core/account/accountFields';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
 import { syncOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
@@ -31,10 +32,10 @@ export function AccountCard(): ReactElement {
           isBusy={sync.isSyncingRecords}
           onClick={() => void sync.syncNow()}
         >
-          Sync now
+          {ACTION_LABELS.syncNow}
         </Button>
         <Button variant="secondary" onClick={() => setIsConfirmingSignOut(true)}>
-          Sign out
+          {ACTION_LABELS.signOut}
         </Button>
       </div>
       {isConfirmingSignOut && <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />}

@@ -1,4 +1,4 @@
-import { APPEARANCE_OPTIONS } from '@silkfold/core/content/settings';
+import { APPEARANCE_OPTIONS, SETTING_LABELS } from '@silkfold/core/content/settings';
 import { CURRENCIES } from '@silkfold/core/scarf/currencies';
 import type { Settings } from '@silkfold/core/store/settingsStore';
 import type { ReactElement } from 'react';
@@ -24,19 +24,19 @@ export function PreferencesCard(): ReactElement {
   return (
     <Card title="In this browser">
       <SegmentedControl
-        label="Appearance"
+        label={SETTING_LABELS.appearance}
         options={APPEARANCE_OPTIONS}
         value={settings.appearance}
         onChange={(appearance) => saveSettings({ appearance })}
       />
       <SegmentedControl
-        label="Default view"
+        label={SETTING_LABELS.defaultView}
         options={VIEW_OPTIONS}
         value={settings.defaultView}
         onChange={(defaultView) => saveSettings({ defaultView })}
       />
       <SelectField
-        label="Default currency"
+        label={SETTING_LABELS.defaultCurrency}
         value={settings.defaultCurrency}
         onChange={(event) => saveSettings({ defaultCurrency: event.target.value })}
       >

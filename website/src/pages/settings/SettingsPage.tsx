@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import type { ReactElement } from 'react';
 
 import { AccountCard } from './AccountCard';
@@ -44,7 +45,7 @@ export function SettingsPage(): ReactElement {
               Privacy
             </ButtonLink>
             <ButtonLink to="/delete-account" variant="dangerText">
-              Delete account
+              {ACTION_LABELS.deleteAccount}
             </ButtonLink>
           </div>
         </Card>

@@ -1,9 +1,10 @@
 import {
-  formatCountdown,
+  formatResendCountdown,
   getSignInErrorText,
   SIGN_IN_TEXT,
 } from '@silkfold/core/account/signInText';
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { CodeInput } from './CodeInput';
@@ -65,11 +66,11 @@ export function CodeForm({ email }: { email: string }): ReactElement {
         disabled={isLocked}
         isBusy={signIn.pendingRequest === 'verify-code'}
       >
-        {signIn.error === 'unreachable' && code !== '' ? 'Retry' : 'Sign in'}
+        {signIn.error === 'unreachable' && code !== '' ? 'Retry' : ACTION_LABELS.signIn}
       </Button>
       <div className={styles.secondaryActions}>
         {resendDelayMs > 0 ? (
-          <p className={styles.countdown}>Resend in {formatCountdown(resendDelayMs)}</p>
+          <p className={styles.countdown}>{formatResendCountdown(resendDelayMs)}</p>
         ) : (
           <Button
             variant="text"
@@ -77,11 +78,11 @@ export function CodeForm({ email }: { email: string }): ReactElement {
             isBusy={signIn.pendingRequest === 'request-code'}
             onClick={() => void resendCode()}
           >
-            Resend code
+            {SIGN_IN_TEXT.resendLabel}
           </Button>
         )}
         <Button variant="text" size="small" onClick={signIn.resetSignIn}>
-          Use a different email
+          {SIGN_IN_TEXT.changeEmailLabel}
         </Button>
       </div>
     </form>

@@ -1,4 +1,5 @@
 import { extractCodeDigits } from '@silkfold/core/account/signInInput';
+import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { clsx } from 'clsx';
 import { useId, useState, type ReactElement, type Ref } from 'react';
@@ -33,7 +34,7 @@ export function CodeInput({
         <input
           ref={ref}
           autoFocus
-          aria-label="Six-digit code"
+          aria-label={SIGN_IN_TEXT.codeLabel}
           aria-invalid={errorText !== null}
           aria-describedby={errorText === null ? undefined : errorId}
           inputMode="numeric"

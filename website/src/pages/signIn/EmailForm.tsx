@@ -34,7 +34,7 @@ export function EmailForm({ emailText, onChangeEmailText }: EmailFormProps): Rea
         type="email"
         name="email"
         autoComplete="email"
-        placeholder="you@example.com"
+        placeholder={SIGN_IN_TEXT.emailPlaceholder}
         value={emailText}
         error={getSignInErrorText(signIn, time)}
         onChange={(event) => {
@@ -43,7 +43,7 @@ export function EmailForm({ emailText, onChangeEmailText }: EmailFormProps): Rea
         }}
       />
       <Button type="submit" size="large" isBusy={signIn.pendingRequest !== null}>
-        {isRetryableError(signIn.error) ? 'Retry' : 'Send code'}
+        {isRetryableError(signIn.error) ? 'Retry' : SIGN_IN_TEXT.sendLabel}
       </Button>
       <p className={styles.hint}>{SIGN_IN_TEXT.emailHint}</p>
     </form>

@@ -1,4 +1,5 @@
 import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { PRIVACY_PROMISE } from '@silkfold/core/content/privacy';
 import { BRAND_TAGLINE } from '@silkfold/core/theme/brandMark';
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ export function SignInPage(): ReactElement {
   const isCodeSent = useSignInStore((state) => state.email !== null);
   return (
     <div className={styles.page}>
-      <DocumentTitle title="Sign in" />
+      <DocumentTitle title={ACTION_LABELS.signIn} />
       <div className={styles.panel}>
         <header>
           <Logo />

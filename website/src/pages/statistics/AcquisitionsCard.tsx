@@ -1,6 +1,7 @@
 import type { CollectionStatistics, YearCount } from '@silkfold/core/collection/statistics';
 import { getCountAxis, getTickStep } from '@silkfold/core/collection/statisticsChart';
 import {
+  ACQUISITIONS_TITLE,
   describeAcquisitions,
   describeCount,
   formatChartCaption,
@@ -22,7 +23,7 @@ export function AcquisitionsCard({
 }): ReactElement {
   const caption = formatChartCaption(statistics);
   return (
-    <Card title="Acquisitions per year">
+    <Card title={ACQUISITIONS_TITLE}>
       {statistics.acquisitions.length > 0 && <Chart acquisitions={statistics.acquisitions} />}
       {caption && <p className={styles.caption}>{caption}</p>}
     </Card>

@@ -1,5 +1,9 @@
 import type { CollectionStatistics } from '@silkfold/core/collection/statistics';
-import { formatSpendFootnote, formatWantCount } from '@silkfold/core/collection/statisticsText';
+import {
+  formatSpendFootnote,
+  formatWantCount,
+  SPEND_TITLE,
+} from '@silkfold/core/collection/statisticsText';
 import { formatNumber, formatScarfCount } from '@silkfold/core/scarf/labels';
 import { formatPrice } from '@silkfold/core/scarf/money';
 import type { ReactElement } from 'react';
@@ -19,7 +23,7 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
       </Card>
       <Card className={styles.spendCard}>
         <div className={styles.spendHeading}>
-          <h2 className="overline">Total spend</h2>
+          <h2 className="overline">{SPEND_TITLE}</h2>
           <p className={styles.caption}>{formatSpendFootnote(statistics)}</p>
         </div>
         <ul className={styles.totals}>
