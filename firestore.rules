@@ -58,7 +58,7 @@ service cloud.firestore {
         && isSameOrNewerVersion(stored, incoming);
     }
 
-    // A removed photo beats every live version.
+    // A removed photo takes precedence over every live version.
     function canReplacePhoto(stored, incoming) {
       let wasRemoved = stored.deletedAt != null;
       let isRemoved = incoming.deletedAt != null;

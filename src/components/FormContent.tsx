@@ -7,14 +7,14 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { layoutStyles } from '../theme/layout';
 
 // From the caret, this clears a three-line error and one button, and still fits a 568-point screen.
-const KEYBOARD_CLEARANCE = 150;
+const KEYBOARD_OFFSET = 150;
 
 /** The scrolling column of a one-field form. It keeps the field and the button below it above the keyboard. */
 export function FormContent({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.lg;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layoutStyles.column, styles.content, { paddingBottom }]}
     >

@@ -19,7 +19,7 @@ const cursorSchema = v.object({
 });
 
 const storedAccountSchema = v.object({
-  /** The account whose collection the device holds. On the phone it outlasts sign-out. */
+  /** The account whose collection the device holds. On the phone it persists after sign-out. */
   owner: v.nullable(v.object({ ...userSchema.entries, isDeleted: v.boolean() })),
   /** Its user differs from `owner` while an owner conflict is unresolved. */
   session: v.nullable(sessionSchema),
@@ -44,7 +44,7 @@ export interface AccountStorage {
   updateAccount(
     getChanges: (account: StoredAccount) => Partial<StoredAccount> | null,
   ): Promise<boolean>;
-  /** Like updateAccount, but also replaces an unreadable value, which would otherwise block sign-in for good. */
+  /** Like updateAccount, but also replaces an unreadable value, which would otherwise block sign-in permanently. */
   replaceAccount(getChanges: (account: StoredAccount) => Partial<StoredAccount>): Promise<void>;
 }
 

@@ -42,7 +42,7 @@ export function getOwnerConflictText(
   const missingPhotos = formatCount(missingPhotoCount, 'photograph was', 'photographs were');
   const missingPhotosNote =
     missingPhotoCount > 0 ? ` ${missingPhotos} never downloaded and can’t come along.` : '';
-  // A signed-out device cannot learn that its last account was deleted elsewhere.
+  // A signed-out device cannot detect that its last account was deleted elsewhere.
   const serverCopyNote =
     conflict.previousEmail === null
       ? 'This can’t be undone.'

@@ -1,6 +1,6 @@
 import type { RefusalReason } from './callables';
 
-/** `unreachable`: no usable answer, timeouts included. `permission-denied`: refused by the rules or the bucket. */
+/** `unreachable`: no usable response, timeouts included. `permission-denied`: refused by the rules or the bucket. */
 export type BackendErrorReason = RefusalReason | 'unreachable' | 'permission-denied';
 
 export class BackendError extends Error {

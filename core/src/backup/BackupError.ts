@@ -1,6 +1,6 @@
 export type BackupErrorReason = 'not-a-backup' | 'truncated' | 'corrupt' | 'newer-version';
 
-/** The archive itself is at fault, as opposed to the device that reads it. */
+/** The archive is invalid or unsupported. An I/O failure is not a BackupError. */
 export class BackupError extends Error {
   readonly reason: BackupErrorReason;
 

@@ -35,7 +35,7 @@ export async function applyBackup(
       for (const outcome of await storeScarves(stores, batch.splice(0))) counts[outcome] += 1;
     });
   } finally {
-    // The restored records may have tombstones or newer versions behind the cursor.
+    // The restored records may have tombstones or newer versions that precede the cursor.
     await stores.sync.getState().resetCursor();
   }
   return counts;

@@ -44,7 +44,7 @@ function createPhoto(backupPhoto: BackupPhoto, state: RestoredState): Photo {
 function mergePhoto(photos: Photo[], restored: Photo): Photo[] {
   const local = photos.find((photo) => photo.id === restored.id);
   if (local === undefined) return [...photos, restored];
-  // A removal outranks every version of its id, so the photo returns under its recovery id.
+  // A removal takes precedence over every version, so the photo is restored under its recovery id.
   if (local.deletedAt !== null) {
     return mergePhoto(photos, { ...restored, id: deriveRecoveryId(restored.id) });
   }

@@ -40,7 +40,7 @@ export interface RestoreState {
   closeFile: () => void;
 }
 
-/** Holds one visit to the backup restore: verification, confirmation, result. */
+/** Holds the state of one backup restore: verification, confirmation, result. */
 export function createRestoreStore(context: RestoreContext): StoreApi<RestoreState> {
   return createStore<RestoreState>((setState, getState) => {
     const { runTask, cancelTask } = createTaskRunner<RestoreTaskName>((task) => setState({ task }));

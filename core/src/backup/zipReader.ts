@@ -144,8 +144,12 @@ function readInteger(bytes: Uint8Array, offset: number, byteCount: number): numb
 }
 
 function assertSignature(bytes: Uint8Array, signature: number): void {
-  if (readInteger(bytes, 0, 4) !== signature) {
-    throw new BackupError('corrupt', `Expected ZIP signature 0x${signature.toString(16)}`);
+  const actualSignature = readInteger(bytes, 0, 4);
+  if (actualSignature !== signature) {
+    throw new BackupError(
+      'corrupt',
+      `Invalid ZIP signature 0x${actualSignature.toString(16)}; expected 0x${signature.toString(16)}`,
+    );
   }
 }
 

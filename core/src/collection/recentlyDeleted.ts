@@ -20,7 +20,7 @@ export const getDeletedEntries = memoizeByReference(
       .sort((left, right) => right.scarf.deletedAt - left.scarf.deletedAt),
 );
 
-/** An owned scarf can outlast the period, because the server counts it from when the deletion synced. */
+/** An owned scarf can remain after RETENTION_MS, which the server counts from when the deletion synced. */
 export function formatRemainingRetention(deletedAt: number, time: number): string {
   const dayCount = Math.min(RETENTION_DAYS, Math.ceil((deletedAt + RETENTION_MS - time) / DAY_MS));
   return dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Leaving soon';

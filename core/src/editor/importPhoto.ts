@@ -59,7 +59,8 @@ export async function importPhoto(
     await photoFiles.writeFile(fileNames.thumbnailFileName, encodedPhoto.thumbnailBytes);
     return { id, width: encodedPhoto.width, height: encodedPhoto.height, ...fileNames };
   } catch {
-    await Promise.allSettled([photoFiles.deleteFile(fileNames.fileName)]);
+    // A failed deletion is left to deleteAbandonedFiles.
+    await photoFiles.deleteFile(fileNames.fileName).catch(() => undefined);
     return { reason: 'storage', name };
   }
 }

@@ -2,7 +2,7 @@ import { getBackendErrorReason, type BackendErrorReason } from '../backend/Backe
 import { MAX_KEYS_PER_REQUEST } from '../backend/callables';
 import { yieldToEventLoop } from '../utils/batches';
 
-// The server refuses a whole request with these reasons when a single key is at fault.
+// The server refuses a whole request with these reasons when a single key is invalid.
 const KEY_REFUSAL_REASONS: readonly (BackendErrorReason | null)[] = [
   'forbidden-key',
   'invalid-request',

@@ -5,7 +5,7 @@ import type { FirebaseInstances } from './firebaseInstances';
 import { sendRequest } from './sendRequest';
 import type { AuthClient, AuthUser } from '../backend/backend';
 
-// The server deletes every document and photo before it answers.
+// The server deletes every document and photo before it responds.
 const DELETE_ACCOUNT_TIMEOUT_MS = 120_000;
 
 export function createAuthClient(instances: FirebaseInstances): AuthClient {

@@ -89,6 +89,6 @@ async function readCompleteBody(response: Response): Promise<Uint8Array> {
 
 function assertSuccess({ ok, status }: Response): void {
   if (ok) return;
-  const cause = new Error(`The bucket answered with status ${status}`);
+  const cause = new Error(`Bucket request failed with status ${status}`);
   throw new BackendError(status === 403 ? 'permission-denied' : 'unreachable', { cause });
 }

@@ -44,7 +44,7 @@ export function sendAuthenticatedRequest<Result>(
       return await send();
     } catch (error) {
       if (user === null || !isTokenRejection(error)) throw error;
-      // The SDK judges expiry by the device clock, which may have been set back.
+      // The SDK checks expiry against the device clock, which may have been set back.
       await user.getIdToken(true);
       return send();
     }

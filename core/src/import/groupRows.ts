@@ -13,7 +13,7 @@ export const getFingerprint = memoizeByReference((fields: ScarfFields): string =
 
 /**
  * A row duplicates the scarf with its exported id, or else one whose fields are all equal.
- * Each scarf accounts for one row only, because a collector can own two of a kind.
+ * Each scarf matches at most one row, because a collector can own two identical scarves.
  */
 export function groupRows(rows: readonly ImportRow[], entries: readonly ScarfEntry[]): RowGroups {
   const unmatchedScarves = new Map(entries.map((entry) => [entry.id, entry.scarf]));

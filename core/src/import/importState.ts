@@ -10,7 +10,7 @@ export interface MappingStep {
   name: 'mapping';
   fileName: string;
   mapping: Mapping;
-  /** True when no heading was recognised, so that only the user knows whether there is a header. */
+  /** True when no heading was recognised, so that the user must specify whether there is a header. */
   isHeaderUncertain: boolean;
   /** Names that the user entered, by rowNumber. */
   enteredNames: ReadonlyMap<number, string>;

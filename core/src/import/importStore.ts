@@ -22,7 +22,7 @@ import type { Stores } from '../store/createStores';
 import { yieldToEventLoop } from '../utils/batches';
 import { processInTimeSlices } from '../utils/timeSlices';
 
-/** Holds one visit to the CSV import: file, column mapping, preview, result. */
+/** Holds the state of one CSV import: file, column mapping, preview, result. */
 export function createImportStore(
   stores: Stores,
   { region, createId, getTime }: CoreServices,
@@ -131,7 +131,7 @@ export function createImportStore(
     if (step.name !== 'result') return;
     await runTask(
       'undo',
-      // It takes no signal, so that leaving the screen cannot leave half an import behind.
+      // It takes no signal, so that leaving the screen cannot interrupt the undo.
       ({ onProgress }) => removeImportedScarves(stores, listImportedIds(), { onProgress }),
       (outcome) => showResult(step, outcome === 'completed' ? 'undone' : 'undo-failed'),
     );

@@ -48,12 +48,12 @@ export function suggestMapping(table: CsvTable, defaults: MappingDefaults): Mapp
 
   const matches = table.columns.flatMap((column) => {
     const match = matchHeader(column.header);
-    return match && hasFittingValue(column, match.field, defaults) ? { ...match, column } : [];
+    return match && hasParsableValue(column, match.field, defaults) ? { ...match, column } : [];
   });
   if (matches.length === 0)
     return assignColumn(mapping, table.columns[0]?.index ?? 0, 'designName');
 
-  // The best match for a field is assigned last, and so displaces the others.
+  // The best match for a field is assigned last, and so replaces the others.
   matches.sort((left, right) => right.rank - left.rank || right.column.index - left.column.index);
   for (const { column, field } of matches) mapping = assignColumn(mapping, column.index, field);
   return mapping;
@@ -100,8 +100,8 @@ export function needsCurrencyChoice(mapping: Mapping): boolean {
   );
 }
 
-/** Headers such as "Bought" and "Cost" also stand over text like "New" and "cheap". */
-function hasFittingValue(
+/** A column with the header "Bought" or "Cost" may contain only text, such as "New" and "cheap". */
+function hasParsableValue(
   column: CsvColumn,
   field: CsvColumnName,
   defaults: MappingDefaults,

@@ -23,7 +23,10 @@ export interface CsvRow {
 /** Returns the non-empty rows of `file`, with trimmed cells. */
 export async function readCsvRows(file: ReadableFile): Promise<CsvRow[]> {
   if (file.byteLength > MAX_FILE_MEGABYTES * 1024 * 1024) {
-    throw new CsvFileError('too-large', `byteLength ${file.byteLength} exceeds the limit`);
+    throw new CsvFileError(
+      'too-large',
+      `byteLength ${file.byteLength} exceeds ${MAX_FILE_MEGABYTES} MB`,
+    );
   }
   const text = decodeText(await file.readBytes(0, file.byteLength))
     .replace(CONTROL_CHARACTER_PATTERN, '')
@@ -66,7 +69,7 @@ function parseRows(text: string): Promise<CsvRow[]> {
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
-    throw new CsvFileError('too-many-rows', `rowCount exceeds ${MAX_ROW_COUNT}`);
+    throw new CsvFileError('too-many-rows', `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}`);
   }
 }
 
@@ -78,7 +81,7 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-/** Papa's own guess is misled by a title row and by decimal commas. */
+/** Papa's own delimiter detection fails on a title row and on decimal commas. */
 function detectDelimiter(text: string): string | undefined {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data: rows } = Papa.parse<string[]>(text, {

@@ -62,7 +62,8 @@ function isDefiniteHeader({ cellCount, knownCount }: HeaderCandidate): boolean {
 export function createTable(allRows: readonly CsvRow[], headerIndex: number): CsvTable {
   const headerRow = allRows[headerIndex] ?? null;
   const rows = allRows.slice(headerIndex + 1);
-  if (rows.length === 0) throw new CsvFileError('no-rows', 'The file has no data row');
+  if (rows.length === 0)
+    throw new CsvFileError('no-rows', `No row after headerIndex ${headerIndex}`);
   assertRowCount(rows.length);
 
   const valuesByIndex: string[][] = [];
@@ -77,7 +78,10 @@ export function createTable(allRows: readonly CsvRow[], headerIndex: number): Cs
     return { index, header, values };
   });
   if (columns.length > MAX_COLUMN_COUNT) {
-    throw new CsvFileError('too-many-columns', `${columns.length} columns exceed the limit`);
+    throw new CsvFileError(
+      'too-many-columns',
+      `columns.length ${columns.length} exceeds ${MAX_COLUMN_COUNT}`,
+    );
   }
   return { headerRow, titleRowCount: Math.max(0, headerIndex), rows, columns };
 }

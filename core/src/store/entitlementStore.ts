@@ -11,9 +11,9 @@ import type { CoreServices } from '../services';
 const MAX_EXPIRY_DELAY_MS = 24 * 60 * 60 * 1000;
 
 const storedEntitlementsSchema = v.object({
-  /** Bought or restored on this device. It outlasts sign-out. */
+  /** Bought or restored on this device. It persists after sign-out. */
   deviceEntitlement: v.nullable(entitlementSchema),
-  /** The last answer of the server for `userId`. */
+  /** The server's last response for `userId`. */
   account: v.nullable(v.object({ userId: v.string(), entitlement: entitlementSchema })),
 });
 
@@ -88,13 +88,13 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     await storedValue.write(entitlements).catch(() => undefined);
   }
 
-  async function acceptPurchase(deviceEntitlement: Entitlement): Promise<void> {
+  async function storePurchase(deviceEntitlement: Entitlement): Promise<void> {
     claimRefusal = null;
     await updateEntitlements({ deviceEntitlement });
     void syncEntitlement();
   }
 
-  async function acceptServerAnswer(
+  async function storeAccountEntitlement(
     userId: string,
     entitlement: Entitlement | null,
   ): Promise<void> {
@@ -108,7 +108,7 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     if (deviceEntitlement === null || claimRefusal !== null) return null;
     if (isEntitlementActive(deviceEntitlement, getTime()))
       return isOnAccount ? null : deviceEntitlement;
-    // The server learns of a refund only by verifying the account's purchase again.
+    // The server detects a refund only by verifying the account's purchase again.
     const isSameProduct = account?.entitlement.productId === deviceEntitlement.productId;
     return isOnAccount && isSameProduct ? account.entitlement : null;
   }
@@ -118,10 +118,10 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     clearTimeout(retryTimer);
     if (backend === null || userId === null) return;
     try {
-      await acceptServerAnswer(userId, await backend.entitlements.readEntitlement(userId));
+      await storeAccountEntitlement(userId, await backend.entitlements.readEntitlement(userId));
       const purchase = userId === signedInUserId ? getPurchaseToClaim() : null;
       if (purchase)
-        await acceptServerAnswer(
+        await storeAccountEntitlement(
           userId,
           await backend.entitlements.claimEntitlement(purchase.purchaseRef),
         );
@@ -148,13 +148,14 @@ export function createEntitlementStore(services: CoreServices): StoreApi<Entitle
     hasEnded: false,
     claimRefusal: null,
     async loadEntitlements() {
+      // An unreadable value must not fail the launch; the store and the server can supply it again.
       entitlements = (await storedValue.read().catch(() => null)) ?? entitlements;
       publishState();
     },
-    buyPremium: async () => acceptPurchase(await billing.buy()),
+    buyPremium: async () => storePurchase(await billing.buy()),
     async restorePremium() {
       const entitlement = await billing.restore();
-      if (entitlement) await acceptPurchase(entitlement);
+      if (entitlement) await storePurchase(entitlement);
       return isEntitlementActive(entitlement, getTime());
     },
     async recheckPurchase() {

@@ -21,7 +21,7 @@ function assignOwner(entry: ScarfEntry, ownerId: string): ScarfEntry {
 export function addToAccount(entry: ScarfEntry, ownerId: string): ScarfEntry {
   const { id, scarf, photos } = assignOwner(entry, ownerId);
   const livePhotos = photos.filter((photo) => photo.deletedAt === null);
-  // With updatedAt 0, the deletion loses to any version that the account holds.
+  // With updatedAt 0, the deletion is superseded by any version that the account holds.
   if (scarf.deletedAt !== null)
     return { id, scarf: { ...scarf, updatedAt: 0 }, photos: livePhotos };
   return {

@@ -3,7 +3,7 @@ import { deriveRecoveryId } from '../scarf/recoveryId';
 import type { Photo, Scarf, StoredEntry } from '../scarf/schema';
 import { compareVersions } from '../scarf/version';
 
-/** Merges record by record. Returns `local` itself when it wins throughout, so that nothing is written. */
+/** Merges record by record. Returns `local` itself when no record is superseded, so that nothing is written. */
 export function mergeEntry(local: StoredEntry | null, incoming: StoredEntry): StoredEntry {
   if (local === null) return incoming;
   const scarf = mergeScarf(local.scarf, incoming.scarf);
@@ -30,7 +30,7 @@ function mergeScarf(local: Scarf | null, incoming: Scarf | null): Scarf | null {
   return isSuperseded(local, compareVersions(local, incoming)) ? incoming : local;
 }
 
-/** A removal outranks every live version, because the photo's bytes may be gone. */
+/** A removal takes precedence over every live version, because the photo's bytes may be deleted. */
 function comparePhotos(left: Photo, right: Photo): number {
   const removalComparison = Number(left.deletedAt !== null) - Number(right.deletedAt !== null);
   return removalComparison || compareVersions(left, right);

@@ -22,7 +22,7 @@ export async function pullRecords(context: SyncContext): Promise<SyncFailure | n
   for (const collection of COLLECTIONS) {
     invalidCount += await pullCollection(context, collection, minServerTime);
   }
-  // The cursor stays put, so that a later version of the app receives the invalid documents again.
+  // The cursor is not advanced, so that a later app version receives the invalid documents again.
   if (invalidCount > 0) return 'invalid-document';
   await storeCursor(context, cursor.resetId, serverTime - CURSOR_OVERLAP_MS);
   return null;

@@ -11,7 +11,7 @@ import type { SyncState } from '../store/syncStore';
 // Long enough for the screen change after a save to finish, and for a burst of edits to share a sync.
 export const LOCAL_CHANGE_DELAY_MS = 1_500;
 
-// Waiting does not cure these, so they are retried only by the other triggers.
+// These failures are not transient, so they start no retry timer.
 const PERMANENT_FAILURES: readonly SyncFailure[] = ['update-required', 'invalid-document'];
 
 interface ScheduleOptions {

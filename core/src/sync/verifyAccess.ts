@@ -8,7 +8,7 @@ export async function verifySession({ backend, ownerId }: SyncContext): Promise<
   if (user?.userId !== ownerId) throw new BackendError('unauthenticated');
 }
 
-/** Rejects when the session or the account is gone. Rules give no reason for a refusal, so ask after one. */
+/** Rejects when the session has expired or the account is deleted, which a refusal by the rules does not reveal. */
 export async function verifyAccount(context: SyncContext): Promise<void> {
   await verifySession(context);
   const hasAccount = await context.backend.remoteStore.hasAccount(context.ownerId);

@@ -44,7 +44,7 @@ function deleteUnchangedRow(row: QueryDocumentSnapshot): Promise<unknown> {
   return row.ref.delete({ lastUpdateTime: row.updateTime });
 }
 
-/** Returns the number of documents that failed. A failure does not hold back the other documents. */
+/** Returns the number of documents that failed. A failure does not block the other documents. */
 async function processDocuments(
   query: Query,
   processDocument: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,

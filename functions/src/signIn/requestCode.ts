@@ -14,7 +14,7 @@ import type { SignInContext } from '../context';
 import { DAY_MS } from '../durations';
 import { createRefusal } from '../refusal';
 
-/** Emails a new code. It never reads accounts, so its answer cannot reveal whether one exists. */
+/** Emails a new code. It never reads accounts, so its response cannot reveal whether one exists. */
 export async function requestCode(
   context: SignInContext,
   mailer: Mailer,

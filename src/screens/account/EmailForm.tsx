@@ -30,7 +30,7 @@ export function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode
 
   async function sendCode(): Promise<void> {
     const isSent = await signIn.requestCode(emailText);
-    // A slow answer must not interrupt what the user has moved on to.
+    // A slow response must not navigate after the user has left this screen.
     if (isSent && navigation.isFocused()) navigation.navigate('CodeEntry');
   }
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useServices, useStores } from '../../context/AppContext';
 
-// Listing the photo directory must not compete with the first screen.
+// Listing the photo directory must not delay the first render.
 const CLEANUP_DELAY_MS = 15_000;
 
 /** At launch, reopens the form that a killed process left unsaved and deletes the files that it abandoned. */

@@ -27,7 +27,7 @@ export function ColumnList({
   onChangeHasHeaderRow,
 }: ColumnListProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // It outlasts isSheetOpen, so that the sheet keeps its content while it closes.
+  // It is kept when isSheetOpen becomes false, so that the sheet keeps its content while it closes.
   const [editedColumn, setEditedColumn] = useState<MappedColumn | null>(null);
 
   function editColumn(column: MappedColumn): void {

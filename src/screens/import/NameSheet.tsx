@@ -18,7 +18,7 @@ interface NameSheetProps {
 }
 
 export function NameSheet({ row, onSave, onClose }: NameSheetProps): ReactNode {
-  // The form outlasts `row`, so that a dismissed sheet reopens with what was typed.
+  // `form` is kept when `row` becomes null, so that a dismissed sheet reopens with what was typed.
   const [form, setForm] = useState({ row, text: '', isSubmitted: false });
   if (row !== null && row !== form.row)
     setForm({ row, text: row.fields.designName, isSubmitted: false });

@@ -6,7 +6,7 @@ import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 import { useSyncStore } from '../hooks/useStores';
 
-/** Withholds `children`, which say that something is absent, until the first sync can confirm it. */
+/** Renders `children` only after the first sync, before which a scarf may merely not have been pulled. */
 export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
   const { lastSyncAt, failure, isSyncingRecords, syncNow } = useSyncStore((state) => state);
   if (lastSyncAt !== null) return children;

@@ -14,7 +14,7 @@ export const toastStore = createStore<{ toast: Toast | null; toastCount: number 
   toastCount: 0,
 }));
 
-/** Replaces the current toast. It outlasts a navigation. */
+/** Replaces the current toast. It persists across navigations. */
 export function showToast(toast: Toast): void {
   toastStore.setState(({ toastCount }) => ({ toast, toastCount: toastCount + 1 }));
 }

@@ -42,7 +42,7 @@ export function RequireSession(): ReactElement {
   );
 }
 
-/** Returns the session's user id. It outlasts an expiry, so that an open form is hidden and not lost. */
+/** Returns the session's user id. It persists after an expiry, so that an open form is hidden and not lost. */
 function usePageOwnerId(): string | null {
   const userId = useAccountStore((state) => state.session?.userId ?? null);
   const hasStoredCollection = useAccountStore((state) => state.lastEmail !== null);

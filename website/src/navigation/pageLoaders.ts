@@ -19,7 +19,8 @@ export const PAGE_LOADERS = {
 };
 
 export function preloadPages(): void {
-  // A browser may remember a failed import until the page is reloaded.
+  // A browser may cache a failed import until the page is reloaded.
   if (!navigator.onLine) return;
+  // A failed import is reported when its page is opened.
   void Promise.allSettled(Object.values(PRELOADED_PAGE_LOADERS).map((loadPage) => loadPage()));
 }

@@ -15,7 +15,7 @@ interface PhotoRequest {
   variant: PhotoVariant;
 }
 
-/** Loads photos on demand. It keeps their bytes, so an image outlasts the signed URL that fetched it. */
+/** Loads photos on demand. It keeps their bytes, so an image stays available after its signed URL expires. */
 export interface PhotoLoader {
   /** Returns null when the photo has not been uploaded yet. Rejects with BackendError. */
   readPhoto(request: PhotoRequest, signal?: AbortSignal): Promise<Uint8Array | null>;

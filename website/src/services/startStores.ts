@@ -2,7 +2,7 @@ import type { Stores } from '@silkfold/core/store/createStores';
 
 import type { WebsiteServices } from './createBrowserServices';
 
-/** Loads `stores` and keeps them in step with the other tabs for the lifetime of the page. */
+/** Loads `stores` and keeps them synchronised with the other tabs for the lifetime of the page. */
 export async function startStores(
   stores: Stores,
   { storage, photoLoader }: WebsiteServices,

@@ -21,7 +21,7 @@ export interface CataloguePage {
 export interface CatalogueOptions {
   paperSize: PaperSize;
   locale: string;
-  /** The instant whose date each page bears. */
+  /** The timestamp whose date is printed on each page. */
   time: number;
 }
 

@@ -1,6 +1,6 @@
 /** The lengths, in points, that the style sheet and the layout estimate must agree on. */
 export const PAGE_METRICS = {
-  // WebKit rounds the page height after scaling, and would move the last sliver to a page of its own.
+  // WebKit rounds the page height after scaling, and would move the overflow to an extra page.
   heightTolerance: 12,
   sideMargin: 48,
   topMargin: 38,

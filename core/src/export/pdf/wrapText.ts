@@ -46,7 +46,7 @@ export function wrapText(text: string, maxWidth: number): string[] {
   function appendToken(token: string): void {
     const width = getTextWidth(token);
     if (width > maxWidth && [...token].length > 1) return [...token].forEach(appendToken);
-    // White space hangs over the end of a line.
+    // Trailing white space may exceed `maxWidth`.
     if (lineWidth + width > maxWidth && token !== ' ' && token !== '\n') endLine();
     line += token;
     lineWidth += width;

@@ -71,7 +71,7 @@ export function listDateOrders(locale: string): DateOrder[] {
     : ['day-first', 'month-first'];
 }
 
-/** Returns the order that `values` prove, or else a value about which the user must be asked. */
+/** Returns the order that `values` determine, or else an ambiguous value for the user to resolve. */
 export function detectDateOrder(
   values: readonly string[],
   { maxYear, locale }: { maxYear: number; locale: string },
@@ -79,7 +79,7 @@ export function detectDateOrder(
   dateOrder: DateOrder | null;
   ambiguousDate: string | null;
 } {
-  // Where "21/05/22" can start with its year, a first number over 12 proves nothing.
+  // Where "21/05/22" can start with its year, a first number over 12 does not determine the order.
   if (listDateOrders(locale).includes('year-first')) {
     const shortDate = values.find((value) => hasYearFirstReading(value, maxYear));
     if (shortDate) {

@@ -4,7 +4,7 @@ import type { HostInstance } from 'react-native';
 
 interface FieldFocus {
   inputs: Map<FormFieldName, HostInstance | null>;
-  /** The field that was focused last. It outlasts blur, so that suggestions stay put under a finger. */
+  /** The field that was focused last. It persists after blur, so that the layout does not shift during a press. */
   activeName: FormFieldName | null;
   setActiveName: (name: FormFieldName) => void;
 }

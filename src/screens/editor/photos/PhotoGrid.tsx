@@ -27,7 +27,7 @@ export function PhotoGrid({ onAddPhoto }: { onAddPhoto: () => void }): ReactNode
   const pendingPhotos = useEditorStore((state) => state.session.pendingPhotos);
   const canAddPhoto = useEditorStore((state) => getRemainingPhotoCount(state.session) > 0);
   const movePhoto = useEditorStore((state) => state.movePhoto);
-  // The id outlasts isOpen, so that the sheet keeps its content while it closes.
+  // photoId is kept when isOpen becomes false, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState({ isOpen: false, photoId: '' });
   const photoIds = [...photos, ...pendingPhotos].map((photo) => photo.id);
 

@@ -32,6 +32,7 @@ export async function loadCovers(
     const originals = await Promise.all(batch.map(readCover));
     for (const [index, page] of batch.entries()) {
       const original = originals[index];
+      // An undecodable cover counts as missing, which the user confirms before printing.
       const cover = original ? await resizeCover(original).catch(() => null) : null;
       assertNotAborted(signal);
       loadedPages.push({ ...page, coverUri: cover && URL.createObjectURL(cover) });

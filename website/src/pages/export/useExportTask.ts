@@ -40,8 +40,9 @@ export function useExportTask(): ExportTask {
   useEffect(() => store.getState().resetTask, [store]);
 
   function confirmMissingCovers(missingCount: number): Promise<boolean> {
-    const answer = new Promise<boolean>((resolve) => setCoverPrompt({ missingCount, resolve }));
-    return answer.finally(() => setCoverPrompt(null));
+    const { promise, resolve } = Promise.withResolvers<boolean>();
+    setCoverPrompt({ missingCount, resolve });
+    return promise.finally(() => setCoverPrompt(null));
   }
 
   return {
