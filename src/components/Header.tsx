@@ -3,6 +3,7 @@ import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FixedBar } from './FixedBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { layoutStyles } from '../theme/layout';
@@ -23,17 +24,11 @@ export function StackHeader({
   children,
 }: StackHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <FixedBar style={styles.header}>
       <View style={styles.side}>{left}</View>
       <View style={layoutStyles.fill}>
         {title ? (
-          <Text
-            role="heading"
-            variant="heading"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.35}
-          >
+          <Text role="heading" variant="heading" align="center" numberOfLines={1}>
             {title}
           </Text>
         ) : (
@@ -41,7 +36,7 @@ export function StackHeader({
         )}
       </View>
       <View style={styles.side}>{right}</View>
-    </View>
+    </FixedBar>
   );
 }
 
@@ -55,12 +50,12 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, accessory, isFullWidth }: TabHeaderProps): ReactNode {
   return (
-    <View style={[styles.header, styles.tabHeader, !isFullWidth && layoutStyles.column]}>
+    <FixedBar style={[styles.header, styles.tabHeader, !isFullWidth && layoutStyles.column]}>
       <Text role="heading" variant="display">
         {title}
       </Text>
       {accessory}
-    </View>
+    </FixedBar>
   );
 }
 

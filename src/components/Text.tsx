@@ -1,5 +1,5 @@
 import type { ColorName, TypeVariant } from '@silkfold/core/theme/tokens';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
@@ -7,6 +7,8 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 
 // Titles are large already, and the systems scale their own titles less than body text.
 const MAX_TITLE_FONT_SCALE = 1.35;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -22,10 +24,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : maxFontScale}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

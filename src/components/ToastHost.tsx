@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { FixedBar } from './FixedBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -35,9 +35,9 @@ export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
 
   if (toast === null) return null;
   return (
-    <View style={[layoutStyles.column, styles.container, { bottom: bottomInset + SPACING.md }]}>
+    <FixedBar style={[layoutStyles.column, styles.container, { bottom: bottomInset + SPACING.md }]}>
       <Animated.View entering={FadeIn.duration(DURATIONS_MS.medium)} style={styles.toast}>
-        <Text role="status" color="background" numberOfLines={4} style={styles.message}>
+        <Text role="status" color="background" style={styles.message}>
           {toast.message}
         </Text>
         {toast.action && (
@@ -48,7 +48,7 @@ export function ToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </FixedBar>
   );
 }
 

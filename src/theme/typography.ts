@@ -27,6 +27,8 @@ export const FONT_FAMILIES: Record<FontName, keyof typeof FONT_ASSETS> = {
 
 /** Text follows the system's size setting up to this factor, the 200% that WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
+/** The limit inside a FixedBar. The systems scale their own bars less than content, too. */
+export const MAX_BAR_FONT_SCALE = 1.35;
 
 export const TEXT_STYLES = StyleSheet.create(
   Object.fromEntries(

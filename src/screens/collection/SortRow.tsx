@@ -4,6 +4,7 @@ import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FixedBar } from '../../components/FixedBar';
 import { Icon } from '../../components/Icon';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
@@ -11,9 +12,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useQueryStore } from '../../hooks/useStores';
 import { layoutStyles } from '../../theme/layout';
-
-// The row stays above the list, so it must leave room for cards at the largest text size.
-const MAX_ROW_FONT_SCALE = 1.35;
 
 export function SortRow(): ReactNode {
   const sortOrder = useQueryStore((state) => state.sortOrder);
@@ -26,7 +24,7 @@ export function SortRow(): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <FixedBar style={styles.row}>
       <ResultCount />
       <Touchable
         aria-label={`Sort: ${SORT_ORDER_LABELS[sortOrder]}`}
@@ -34,9 +32,7 @@ export function SortRow(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       >
         <Icon name="swap-vertical" size={15} />
-        <Text variant="label" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
-          {SORT_ORDER_LABELS[sortOrder]}
-        </Text>
+        <Text variant="label">{SORT_ORDER_LABELS[sortOrder]}</Text>
       </Touchable>
       <Sheet title="Sort by" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <View role="radiogroup">
@@ -50,7 +46,7 @@ export function SortRow(): ReactNode {
           ))}
         </View>
       </Sheet>
-    </View>
+    </FixedBar>
   );
 }
 
@@ -59,13 +55,7 @@ function ResultCount(): ReactNode {
     formatResultCount(state.visibleEntries.length, state.sortedEntries.length),
   );
   return (
-    <Text
-      variant="small"
-      color="textSecondary"
-      aria-live="polite"
-      maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
-      style={layoutStyles.fill}
-    >
+    <Text variant="small" color="textSecondary" aria-live="polite" style={layoutStyles.fill}>
       {text}
     </Text>
   );

@@ -2,10 +2,11 @@ import { getSaveNotice } from '@silkfold/core/editor/editorNotices';
 import { SAVE_FAILURE_TEXT } from '@silkfold/core/editor/editorText';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useEditorStore } from './EditorContext';
+import { FixedBar } from '../../components/FixedBar';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/AppContext';
 import { useCollectionStore, useEntitlementStore, useQueryStore } from '../../hooks/useStores';
@@ -32,7 +33,7 @@ export function SaveNotice(): ReactNode {
   ) : (
     hasSpace && message !== null && <Notice message={message} />
   );
-  return notice && <View style={[layoutStyles.column, styles.container]}>{notice}</View>;
+  return notice && <FixedBar style={[layoutStyles.column, styles.container]}>{notice}</FixedBar>;
 }
 
 const styles = StyleSheet.create({ container: { paddingBottom: SPACING.sm } });

@@ -12,6 +12,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { FilterSheet } from './FilterSheet';
 import { useFilterSheet } from './useFilterSheet';
 import { Chip } from '../../../components/Chip';
+import { FixedBar } from '../../../components/FixedBar';
 import { useQueryStore } from '../../../hooks/useStores';
 
 const CHIP_FIELDS: readonly FilterField[] = ['size', 'designer', 'season', 'year', 'status'];
@@ -30,13 +31,12 @@ export function FilterChipRow(): ReactNode {
   }, [filters]);
 
   return (
-    <>
+    <FixedBar>
       <ScrollView
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.row}
         contentContainerStyle={styles.content}
       >
         <Chip
@@ -66,12 +66,11 @@ export function FilterChipRow(): ReactNode {
         ))}
       </ScrollView>
       <FilterSheet sheet={sheet} />
-    </>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
   content: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

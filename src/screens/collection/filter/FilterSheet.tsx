@@ -4,12 +4,13 @@ import { searchEntries } from '@silkfold/core/collection/search';
 import { formatScarfCount } from '@silkfold/core/scarf/labels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SearchableOptionList, ShortOptionList } from './FilterOptionList';
 import { FilterOverview } from './FilterOverview';
 import type { FilterSheetState } from './useFilterSheet';
 import { Button } from '../../../components/Button';
+import { FixedBar } from '../../../components/FixedBar';
 import { Sheet } from '../../../components/Sheet';
 import { useQueryStore } from '../../../hooks/useStores';
 
@@ -45,14 +46,14 @@ function FilterActions({ sheet }: { sheet: FilterSheetState }): ReactNode {
   const searchText = useQueryStore((state) => state.searchText);
   const matches = filterEntries(searchEntries(sortedEntries, searchText), sheet.draftFilters);
   return (
-    <View style={styles.actions}>
+    <FixedBar style={styles.actions}>
       <Button label="Clear" variant="secondary" onPress={sheet.clearFilters} />
       <Button
         label={`Apply · ${formatScarfCount(matches.length)}`}
         style={styles.applyButton}
         onPress={sheet.applyFilters}
       />
-    </View>
+    </FixedBar>
   );
 }
 

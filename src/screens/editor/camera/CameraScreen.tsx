@@ -8,6 +8,7 @@ import { CameraFrame } from './CameraFrame';
 import { FlashButton } from './FlashButton';
 import { SHUTTER_SIZE, ShutterButton } from './ShutterButton';
 import { Button } from '../../../components/Button';
+import { FixedBar } from '../../../components/FixedBar';
 import { StackHeader } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
@@ -83,7 +84,7 @@ export function CameraScreen({ onAccept, onClose }: CameraScreenProps): ReactNod
           onError={() => setStatus('unavailable')}
         />
       </CameraFrame>
-      <View
+      <FixedBar
         style={[layoutStyles.column, styles.footer, { paddingBottom: bottomInset + SPACING.lg }]}
       >
         <Text color={error ? 'danger' : 'textSecondary'} align="center">
@@ -111,7 +112,7 @@ export function CameraScreen({ onAccept, onClose }: CameraScreenProps): ReactNod
             />
           )}
         </View>
-      </View>
+      </FixedBar>
     </Screen>
   );
 }
