@@ -8,6 +8,9 @@ import {
   versionSchema,
 } from '../scarf/schema';
 
+/** The collections that sync, in the order in which a pull reads them. */
+export const RECORD_COLLECTIONS = ['scarves', 'photos'] as const;
+
 // In Firestore, every document also has serverUpdatedAt, a server timestamp that only the adapter handles.
 const ownershipSchema = v.object({ ownerId: v.string(), schemaVersion: v.number() });
 

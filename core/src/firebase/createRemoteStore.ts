@@ -22,9 +22,7 @@ import {
 import type { FirebaseInstances } from './firebaseInstances';
 import { sendAuthenticatedRequest } from './sendRequest';
 import type { PageQuery, RemoteStore } from '../backend/backend';
-import { getDocumentId } from '../backend/documents';
-
-const RECORD_COLLECTIONS = ['scarves', 'photos'] as const;
+import { getDocumentId, RECORD_COLLECTIONS } from '../backend/documents';
 
 export function createRemoteStore({ auth, firestore }: FirebaseInstances): RemoteStore {
   return {

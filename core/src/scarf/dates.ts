@@ -3,10 +3,14 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { memoizeByText } from '../utils/memoize';
 
-// Month names appear inside English sentences, so other languages use the British form.
+/** Dates and times appear inside English sentences, so other languages use the British form. */
+export function toEnglishLocale(locale: string): string {
+  return locale.startsWith('en') ? locale : 'en-GB';
+}
+
 const getLongDateFormat = memoizeByText(
   (locale: string) =>
-    new Intl.DateTimeFormat(locale.startsWith('en') ? locale : 'en-GB', {
+    new Intl.DateTimeFormat(toEnglishLocale(locale), {
       day: 'numeric',
       month: 'long',
       year: 'numeric',

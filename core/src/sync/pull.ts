@@ -3,11 +3,11 @@ import type { SyncFailure } from './syncActivity';
 import type { SyncContext } from './syncContext';
 import type { SyncCursor } from '../account/accountStorage';
 import type { DocumentPage, PageQuery } from '../backend/backend';
+import { RECORD_COLLECTIONS } from '../backend/documents';
 
 // A server timestamp is the time of the request, so a write can commit after a later-stamped read.
 export const CURSOR_OVERLAP_MS = 5 * 60_000;
 const PAGE_SIZE = 300;
-const COLLECTIONS = ['scarves', 'photos'] as const;
 
 /** Merges every document that the server has received since the cursor, then advances the cursor. */
 export async function pullRecords(context: SyncContext): Promise<SyncFailure | null> {
@@ -19,7 +19,7 @@ export async function pullRecords(context: SyncContext): Promise<SyncFailure | n
   context.assertSessionActive();
   const serverTime = await context.backend.remoteStore.readServerTime(context.ownerId);
   let invalidCount = 0;
-  for (const collection of COLLECTIONS) {
+  for (const collection of RECORD_COLLECTIONS) {
     invalidCount += await pullCollection(context, collection, minServerTime);
   }
   // The cursor is not advanced, so that a later app version receives the invalid documents again.
@@ -41,7 +41,7 @@ function queryPage(context: SyncContext, query: Omit<PageQuery, 'ownerId'>): Pro
 
 async function hasRemoteChanges(context: SyncContext, minServerTime: number): Promise<boolean> {
   const pages = await Promise.all(
-    COLLECTIONS.map((collection) =>
+    RECORD_COLLECTIONS.map((collection) =>
       queryPage(context, { collection, minServerTime, limit: 1, pageToken: null }),
     ),
   );

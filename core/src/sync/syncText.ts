@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Backlog } from './backlog';
 import type { SyncFailure } from './syncActivity';
+import { toEnglishLocale } from '../scarf/dates';
 import { formatCount, formatScarfCount } from '../scarf/labels';
 import { memoizeByText } from '../utils/memoize';
 
@@ -26,9 +27,8 @@ export const SYNC_FAILURE_TEXT: Record<SyncFailure, string> = {
     'A photograph is no longer on this device, so it can’t sync. Remove it from its scarf and add it again.',
 };
 
-// The results appear inside English sentences, so other languages use the British form.
 const getFormats = memoizeByText((locale: string) => {
-  const englishLocale = locale.startsWith('en') ? locale : 'en-GB';
+  const englishLocale = toEnglishLocale(locale);
   return {
     timeFormat: new Intl.DateTimeFormat(englishLocale, { hour: 'numeric', minute: '2-digit' }),
     dateFormat: new Intl.DateTimeFormat(englishLocale, { day: 'numeric', month: 'short' }),

@@ -1,5 +1,4 @@
 import { getSameNameNotice } from '@silkfold/core/editor/editorNotices';
-import { CURRENCIES } from '@silkfold/core/scarf/currencies';
 import { FORM_LABELS, FORM_OPTIONS } from '@silkfold/core/scarf/formText';
 import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
 import { copyOutline } from 'ionicons/icons';
@@ -14,6 +13,7 @@ import { FormTextField, useFieldProps } from './FormTextField';
 import { SuggestingTextField } from './SuggestingTextField';
 import type { EditorProps } from './useEditorForm';
 import { Card } from '../../components/Card';
+import { CurrencyOptions } from '../../components/CurrencyOptions';
 import { SelectField, TextAreaField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -61,9 +61,7 @@ export function AcquisitionCard(): ReactElement {
         <SuggestingTextField name="source" />
         <FormTextField name="price" inputMode="decimal" />
         <SelectField {...useFieldProps('currency', { deps: 'price' })}>
-          {CURRENCIES.map(({ code, name }) => (
-            <option key={code} value={code}>{`${code} · ${name}`}</option>
-          ))}
+          <CurrencyOptions />
         </SelectField>
       </div>
     </Card>

@@ -1,12 +1,12 @@
 import type { ImportState, MappingStep } from '@silkfold/core/import/importState';
 import { needsCurrencyChoice } from '@silkfold/core/import/mapping';
 import { MAPPING_TEXT } from '@silkfold/core/import/mappingText';
-import { CURRENCIES } from '@silkfold/core/scarf/currencies';
 import type { ReactElement } from 'react';
 import type { StoreApi } from 'zustand';
 
 import styles from './ImportPage.module.css';
 import { Checkbox } from '../../components/Checkbox';
+import { CurrencyOptions } from '../../components/CurrencyOptions';
 import { SelectField } from '../../components/Field';
 
 interface MappingOptionFieldsProps {
@@ -26,11 +26,7 @@ export function MappingOptionFields({ store, step }: MappingOptionFieldsProps): 
           value={mapping.currency}
           onChange={(event) => setOptions({ currency: event.target.value })}
         >
-          {CURRENCIES.map(({ code, name }) => (
-            <option key={code} value={code}>
-              {code} · {name}
-            </option>
-          ))}
+          <CurrencyOptions />
         </SelectField>
       )}
       {isHeaderUncertain && (

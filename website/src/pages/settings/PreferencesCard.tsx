@@ -1,9 +1,9 @@
 import { APPEARANCE_OPTIONS, SETTING_LABELS } from '@silkfold/core/content/settings';
-import { CURRENCIES } from '@silkfold/core/scarf/currencies';
 import type { Settings } from '@silkfold/core/store/settingsStore';
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
+import { CurrencyOptions } from '../../components/CurrencyOptions';
 import { SelectField } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showSaveErrorToast } from '../../components/toastStore';
@@ -40,11 +40,7 @@ export function PreferencesCard(): ReactElement {
         value={settings.defaultCurrency}
         onChange={(event) => saveSettings({ defaultCurrency: event.target.value })}
       >
-        {CURRENCIES.map(({ code, name }) => (
-          <option key={code} value={code}>
-            {code} · {name}
-          </option>
-        ))}
+        <CurrencyOptions />
       </SelectField>
     </Card>
   );
