@@ -41,7 +41,7 @@ export function ProgressBar({ label, completedCount, totalCount }: ProgressBarPr
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { gap: SPACING.sm },
+  container: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   labels: { flexDirection: 'row', gap: SPACING.sm },
   track: {
     height: SPACING.sm,

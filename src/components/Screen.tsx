@@ -1,11 +1,24 @@
 import { SPACING } from '@silkfold/core/theme/tokens';
-import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode, Ref } from 'react';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useFontScale } from '../hooks/useFontScale';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { layoutStyles } from '../theme/layout';
+
+// The window's height divided by the font scale. Below it, a footer with a notice can fill the screen.
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 450;
 
 /** The background of a screen, clear of the status bar. An iOS modal already starts below it. */
 export function Screen({
@@ -31,36 +44,52 @@ export function Screen({
 }
 
 interface ScreenContentProps extends ScrollViewProps {
-  /** Actions that stay at the bottom while the children scroll. */
+  /** Actions that stay in view while the children scroll. With very large text they scroll too. */
   footer?: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** The scrolling column of a screen, clear of the home indicator. */
 export function ScreenContent({
   footer,
   contentContainerStyle,
+  children,
   ...scrollViewProps
 }: ScreenContentProps): ReactNode {
   const bottomPadding = useBottomPadding();
+  const isTablet = useIsTablet();
+  const scaledHeight = useWindowDimensions().height / useFontScale();
+  const isFooterPinned = Boolean(footer) && scaledHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        style={isFooterPinned && isTablet && styles.fitContent}
         contentContainerStyle={[
           layoutStyles.column,
           styles.content,
-          !footer && bottomPadding,
+          !isFooterPinned && bottomPadding,
           contentContainerStyle,
         ]}
         {...scrollViewProps}
-      />
-      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      >
+        {children}
+        {footer && !isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+      </ScrollView>
+      {isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );
 }
 
+/** Actions below a scrollable, whose content fades out above them. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[layoutStyles.column, styles.footer, useBottomPadding()]}>{children}</View>;
+  const { background } = useTheme().colors;
+  return (
+    <View style={[layoutStyles.column, styles.footer, useBottomPadding()]}>
+      <LinearGradient colors={[`${background}00`, background]} style={styles.gradient} />
+      {children}
+    </View>
+  );
 }
 
 function useBottomPadding(): { paddingBottom: number } {
@@ -69,5 +98,15 @@ function useBottomPadding(): { paddingBottom: number } {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  // The bottom of a tablet is far from short content, so there the footer follows it.
+  fitContent: { flexGrow: 0 },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  gradient: {
+    position: 'absolute',
+    top: -SPACING.lg,
+    left: 0,
+    right: 0,
+    height: SPACING.lg,
+    pointerEvents: 'none',
+  },
 });

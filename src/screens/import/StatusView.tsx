@@ -4,10 +4,10 @@ import type { TitledMessage } from '@silkfold/core/import/fileErrorText';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { CenteredContent } from '../../components/CenteredContent';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { ScarfIllustration } from '../../components/ScarfIllustration';
-import { ScreenContent } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface StatusViewProps extends TitledMessage {
@@ -20,14 +20,14 @@ interface StatusViewProps extends TitledMessage {
 export function StatusView({ icon, title, message, footer }: StatusViewProps): ReactNode {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <ScreenContent footer={footer}>
+    <CenteredContent footer={footer}>
       <EmptyState
         icon={icon}
         illustration={!icon && <ScarfIllustration variant="collection" />}
         title={title}
         message={message}
       />
-    </ScreenContent>
+    </CenteredContent>
   );
 }
 
