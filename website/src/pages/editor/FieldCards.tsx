@@ -1,4 +1,3 @@
-import { getSameNameNotice } from '@silkfold/core/editor/editorNotices';
 import { FORM_LABELS, FORM_OPTIONS } from '@silkfold/core/scarf/formText';
 import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
 import { copyOutline } from 'ionicons/icons';
@@ -17,11 +16,9 @@ import { CurrencyOptions } from '../../components/CurrencyOptions';
 import { SelectField, TextAreaField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useQueryStore } from '../../hooks/useStores';
 
 export function NameCard({ editor }: EditorProps): ReactElement {
-  const entries = useQueryStore((state) => state.sortedEntries);
-  const sameNameNotice = useStore(editor, (state) => getSameNameNotice(state.session, entries));
+  const sameNameNotice = useStore(editor, (state) => state.sameNameNotice);
   const { value, onChange } = useController<ScarfFormValues, 'status'>({ name: 'status' }).field;
   return (
     <Card>
