@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createFakeFile } from '../fakes/createFakeImportServices';
 import { getCardNames } from '../utils/collectionScreen';
@@ -86,6 +87,15 @@ describe('a spreadsheet', () => {
     await pressButton('Preview');
 
     expect(await screen.findByTestId('import-row')).toHaveTextContent(/4 March 2021/);
+  });
+
+  it('scrolls to the date question when it is unanswered', async () => {
+    await chooseFile('Import a spreadsheet', 'Name,Date\nRose,03/04/2021');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await pressButton('Preview');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
   });
 
   it('lets a column be mapped to another field', async () => {

@@ -1,8 +1,8 @@
 import type { ImportState, MappingStep } from '@silkfold/core/import/importState';
 import { describeTable, getMappingError, MAPPING_TEXT } from '@silkfold/core/import/mappingText';
 import { SPACING } from '@silkfold/core/theme/tokens';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { ColumnList } from './ColumnList';
@@ -25,12 +25,14 @@ export function MappingView({ store, step }: MappingViewProps): ReactNode {
   const { setColumnTarget, setOptions, setHasHeaderRow, showPreview } = store.getState();
   const { fileName, mapping } = step;
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const error = getMappingError(mapping);
   useAnnouncement(MAPPING_TEXT.title);
 
   function submitMapping(): void {
     setIsSubmitted(true);
     if (error === null) void showPreview();
+    else scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
   const footer = (
@@ -41,7 +43,7 @@ export function MappingView({ store, step }: MappingViewProps): ReactNode {
   );
 
   return (
-    <ScreenContent footer={footer}>
+    <ScreenContent ref={scrollViewRef} footer={footer}>
       <IconCard icon="grid-outline" title={fileName} text={describeTable(mapping.table)} />
       <DateQuestionCard mapping={mapping} onChange={(dateOrder) => setOptions({ dateOrder })} />
       <View style={styles.introduction}>
