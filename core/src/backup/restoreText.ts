@@ -37,7 +37,7 @@ export const INTERRUPTION_TEXT: Record<'cancelled' | 'failed', TitledMessage> = 
   failed: {
     title: 'The restore couldn’t finish',
     message:
-      'Your collection is safe. Free some space on this phone, then restore again to bring in the rest.',
+      'Your collection is safe. Free some space on this device, then restore again to bring in the rest.',
   },
 };
 
@@ -68,7 +68,7 @@ export function getRestoreResultText(counts: RestoreCounts): TitledMessage {
     [counts.updated, 'brought up to date'],
     [counts.unchanged, 'already here'],
     [counts.deleted, 'deleted after this backup, and can be brought back from Recently deleted'],
-    [counts.unreadable, 'left alone, because the copy on this phone can’t be read'],
+    [counts.unreadable, 'left alone, because the copy on this device can’t be read'],
   ];
   return {
     title:

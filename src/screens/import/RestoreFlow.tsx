@@ -28,7 +28,7 @@ const FEATURES = [
   {
     icon: 'shield-checkmark-outline',
     title: 'Nothing is deleted',
-    text: 'Scarves on this phone stay as well',
+    text: 'Scarves on this device stay as well',
   },
   {
     icon: 'time-outline',
