@@ -8,8 +8,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 const readPairs = AsyncStorage.multiGet.getMockImplementation();
+const writePairs = AsyncStorage.multiSet.getMockImplementation();
 
 beforeEach(async () => {
+  AsyncStorage.multiSet.mockImplementation(writePairs);
   AsyncStorage.multiGet.mockImplementation(readPairs);
   await AsyncStorage.clear();
 });
@@ -79,4 +81,29 @@ it('reports a listed key without a value as unreadable', async () => {
   expect(await createDeviceStorage().getItemsByPrefix('scarf:')).toEqual([
     { key: 'scarf:1', value: null },
   ]);
+});
+
+describe('after a failed write that iOS has cached', () => {
+  async function failWrite(key) {
+    const storage = createDeviceStorage();
+    await storage.setItems([{ key: 'scarf:1', value: '"stored"' }]);
+    AsyncStorage.multiSet.mockImplementation(async (pairs) => {
+      await writePairs(pairs);
+      throw new Error('Failed to write value.');
+    });
+    await expect(storage.setItems([{ key, value: '"unwritten"' }])).rejects.toThrow('Failed');
+    return storage;
+  }
+
+  it('reads the previous value of a changed key', async () => {
+    const storage = await failWrite('scarf:1');
+
+    expect(parseItems(await storage.getItems(['scarf:1']))).toEqual([['scarf:1', 'stored']]);
+  });
+
+  it('reads no item for a new key', async () => {
+    const storage = await failWrite('scarf:2');
+
+    expect(await storage.getItems(['scarf:2'])).toEqual([]);
+  });
 });

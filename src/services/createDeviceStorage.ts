@@ -18,11 +18,37 @@ export function createDeviceStorage(): KeyValueStorage {
       // iOS lists a key whose file is missing and returns no value for it, which counts as unreadable.
       return keys.map((key) => ({ key, value: valueByKey.get(key) ?? null }));
     },
-    setItems: (items) =>
-      AsyncStorage.multiSet(items.map(({ key, value }) => [key, value.padEnd(MIN_VALUE_LENGTH)])),
+    async setItems(items) {
+      const keys = items.map(({ key }) => key);
+      const previousItems = await readItems(keys);
+      try {
+        await writeItems(items);
+      } catch (error) {
+        // iOS caches a value whose write failed, so a retry would read it back and write nothing.
+        await restoreItems(keys, previousItems);
+        throw error;
+      }
+    },
     removeItems: (keys) => AsyncStorage.multiRemove(keys),
     runExclusive: createLock(),
   };
+}
+
+/** Skips an unreadable item. */
+async function writeItems(items: readonly StorageItem[]): Promise<void> {
+  const pairs = items.flatMap<[string, string]>(({ key, value }) =>
+    value === null ? [] : [[key, value.padEnd(MIN_VALUE_LENGTH)]],
+  );
+  if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
+}
+
+/** Corrects the cache on iOS even when the disk rejects these writes too. */
+async function restoreItems(
+  keys: readonly string[],
+  previousItems: readonly StorageItem[],
+): Promise<void> {
+  const addedKeys = keys.filter((key) => !previousItems.some((item) => item.key === key));
+  await Promise.allSettled([AsyncStorage.multiRemove(addedKeys), writeItems(previousItems)]);
 }
 
 async function readItems(
