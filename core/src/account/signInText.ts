@@ -22,7 +22,7 @@ const SIGN_IN_ERROR_TEXT = {
   'mail-unavailable': 'We couldn’t send the email just now. Please try again.',
   'incomplete-code': 'Enter all six digits',
   'invalid-code': 'Code not recognised',
-  'expired-code': 'That code has expired. We can send you a new one.',
+  'expired-code': 'That code has expired. Ask for a new one.',
   unreachable: 'We couldn’t reach Silkfold. Check your connection and try again.',
   'storage-failed': 'We couldn’t save your sign-in. Free up some space, then ask for a new code.',
 };

@@ -34,7 +34,9 @@ export function CodeAction({ onResend, onRetry }: CodeActionProps): ReactNode {
     return (
       <View style={styles.status}>
         <ActivityIndicator color={colors.primary} aria-hidden />
-        <Text color="textSecondary">{PENDING_TEXT[pendingRequest]}</Text>
+        <Text color="textSecondary" style={styles.pendingText}>
+          {PENDING_TEXT[pendingRequest]}
+        </Text>
       </View>
     );
   }
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
   },
+  pendingText: { flexShrink: 1 },
   countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -81,5 +81,11 @@ const useStyles = createStyleHook((colors) => ({
   activeBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
   // iOS ignores touches below an opacity of 0.01. With text this small, a tap puts the caret at its end.
-  input: { opacity: 0.02, fontSize: 1, color: 'transparent' },
+  input: {
+    opacity: 0.02,
+    fontSize: 1,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));
