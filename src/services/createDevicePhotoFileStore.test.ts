@@ -74,6 +74,17 @@ it('leaves no file under the final name when a write stops halfway', async () =>
   expect(await photoFiles.getFileInfo('a.jpg')).toBeNull();
 });
 
+it('rejects a short write, which Android does not report', async () => {
+  const photoFiles = createDevicePhotoFileStore();
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function () {
+    this.write(bytes.slice(0, 2));
+  });
+
+  await expect(photoFiles.writeFile('a.jpg', bytes)).rejects.toThrow('expected 3');
+
+  expect(await photoFiles.getFileInfo('a.jpg')).toBeNull();
+});
+
 it('resolves a stored file name after the document directory has moved', async () => {
   await createStoreWithFile(createDevicePhotoFileStore);
   const movedDirectory = createEmptyDirectory();

@@ -17,6 +17,12 @@ export function createDevicePhotoFileStore(): DevicePhotoFileStore {
       // File.write is not atomic, so the final name appears only through a move.
       const temporaryFile = new File(directory, `${fileName}.tmp`);
       temporaryFile.write(bytes);
+      // On Android, File.write returns normally when the disk has space for only some of the bytes.
+      if (temporaryFile.size !== bytes.byteLength) {
+        throw new Error(
+          `Wrote ${temporaryFile.size} bytes of "${fileName}"; expected ${bytes.byteLength}`,
+        );
+      }
       await temporaryFile.move(new File(directory, fileName), { overwrite: true });
     },
     async deleteFile(fileName) {
