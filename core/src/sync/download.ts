@@ -14,6 +14,7 @@ const VARIANT_OPTIONS = {
 export async function downloadPhotos(
   context: SyncContext,
   variant: PhotoVariant,
+  onBeforeBatch: () => Promise<void>,
 ): Promise<SyncFailure | null> {
   const { backend, photoFiles, repository } = context;
   const { step, photosPerBatch, nameField } = VARIANT_OPTIONS[variant];
@@ -39,6 +40,7 @@ export async function downloadPhotos(
       // A recovery would upload a lone full image as its own thumbnail.
       (variant === 'thumbnail' || photo.thumbnailFileName !== null),
     startTransfers: (targets) => targets.map(downloadFile),
+    onBeforeBatch,
   });
   // A photo may have been removed during its download.
   await deleteUnreferencedFiles(repository, photoFiles, writtenFileNames);

@@ -22,6 +22,7 @@ interface TransferPlan {
   startTransfers: (targets: readonly TransferTarget[]) => Promise<PhotoChanges>[];
   changesAtStart?: PhotoChanges;
   changesOnFailure?: PhotoChanges;
+  onBeforeBatch?: () => Promise<void>;
 }
 
 /** Runs `plan` on every photo that needs it. One failed photo does not hold back the others. */
@@ -40,6 +41,7 @@ export async function runTransfers(
   }
 
   for (const plannedBatch of splitIntoBatches(targets, plan.photosPerBatch)) {
+    await plan.onBeforeBatch?.();
     const batch = refreshTargets(context, plan, plannedBatch);
     advanceProgress(plannedBatch.length - batch.length);
     const errors = await transferBatch(context, plan, batch, () => advanceProgress(1));

@@ -96,3 +96,22 @@ test('does not hold back the next record sync', async () => {
   expect(deviceB.designNames).toEqual(['Edited']);
   expect(getUploadStates(deviceA, scarfId)).toEqual(['uploading']);
 });
+
+test('sends a photo that is added during a long download before that download ends', async () => {
+  const { deviceA, deviceB, scarfId } = await createSyncedDevices();
+  await deviceA.addScarf('Many photos', { photoCount: 60 });
+  await deviceA.sync();
+  deviceB.backend.interceptNextRequest('get', async (execute) => {
+    await deviceB.addPhoto(scarfId);
+    await deviceB.syncState.syncNow();
+    return execute();
+  });
+
+  const requests = await recordRequests(deviceB);
+
+  expect(requests.filter((name) => ['get', 'put'].includes(name))).toEqual([
+    ...Array(50).fill('get'),
+    ...Array(2).fill('put'),
+    ...Array(70).fill('get'),
+  ]);
+});
