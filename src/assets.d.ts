@@ -1,3 +1,13 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.webp' {
   const assetId: number;
   export default assetId;

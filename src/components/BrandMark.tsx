@@ -1,8 +1,8 @@
-import { BRAND_MARK } from '@silkfold/core/theme/brandMark';
 import type { ColorName } from '@silkfold/core/theme/tokens';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 
+import markImage from '../../assets/splash-light.png';
 import { useTheme } from '../context/ThemeContext';
 
 export function BrandMark({
@@ -12,23 +12,15 @@ export function BrandMark({
   size: number | `${number}%`;
   color?: ColorName;
 }): ReactNode {
-  const fill = useTheme().colors[color];
+  const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      {BRAND_MARK.outlines.map(({ path, strokeWidth }) => (
-        <Path
-          key={path}
-          d={path}
-          fill="none"
-          stroke={fill}
-          strokeWidth={strokeWidth}
-          strokeLinejoin="round"
-        />
-      ))}
-      {BRAND_MARK.petals.map(({ path, transform }) => (
-        <Path key={transform} d={path} transform={transform} fill={fill} />
-      ))}
-      <Circle cx={50} cy={50} r={BRAND_MARK.centerRadius} fill={fill} />
-    </Svg>
+    <Image
+      source={markImage}
+      tintColor={colors[color]}
+      contentFit="contain"
+      cachePolicy="memory"
+      style={{ width: size, height: size }}
+      aria-hidden
+    />
   );
 }

@@ -4,7 +4,7 @@ const SHORT_PETAL_PATH = 'M50 44Q45 39 50 33Q55 39 50 44Z';
 export const BRAND_TAGLINE = 'Every scarf has a story.';
 
 /** The shapes of the Silkfold mark in a 100 × 100 view box. */
-export const BRAND_MARK = {
+const BRAND_MARK = {
   outlines: [
     { path: 'M50 5L95 50L50 95L5 50Z', strokeWidth: 3.5 },
     { path: 'M50 16L84 50L50 84L16 50Z', strokeWidth: 1.4 },
