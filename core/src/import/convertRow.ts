@@ -1,5 +1,5 @@
 import { CELL_READERS } from './cells/cellReaders';
-import { isInchHeader } from './cells/choiceCells';
+import { isInchHeader, isSectionLabel } from './cells/choiceCells';
 import { detectPriceLocale, parseCurrencyCell } from './cells/priceCell';
 import { findColumn, type ColumnTarget, type Mapping } from './mapping';
 import type { CsvRow } from './readCsvRows';
@@ -17,7 +17,13 @@ const TOTAL_PATTERN =
   /^((grand |sub-?|sous-)?total[es]?( (spent|paid|cost|value|général))?|gesamt|(gesamt)?summe|[合総小]計)\s?:?$/i;
 
 export type RowProblem =
-  'missing-name' | 'long-name' | 'total-row' | 'repeated-header' | 'extra-cells' | 'long-notes';
+  | 'missing-name'
+  | 'long-name'
+  | 'total-row'
+  | 'section-row'
+  | 'repeated-header'
+  | 'extra-cells'
+  | 'long-notes';
 
 export interface ImportRow extends CsvRow {
   fields: ScarfFields;
@@ -87,10 +93,10 @@ export function createRowConverter(mapping: Mapping): RowConverter {
     fields.notes = [fields.notes, noteLines.join('\n')].filter(Boolean).join('\n\n');
     fields.designName = enteredName ?? fields.designName;
 
-    const isTotal = !exportedId && !enteredName && TOTAL_PATTERN.test(cells.find(Boolean) ?? '');
     const problem =
       findLayoutProblem(row, table.headerRow) ??
-      (isTotal ? 'total-row' : findFieldProblem(fields, unparsedTargets));
+      (exportedId || enteredName ? null : findLabelProblem(cells, fields)) ??
+      findFieldProblem(fields, unparsedTargets);
     return {
       ...row,
       fields,
@@ -103,7 +109,12 @@ export function createRowConverter(mapping: Mapping): RowConverter {
 
 /** Returns whether entering a name makes `row` importable. */
 export function canNameRow({ problem }: ImportRow): boolean {
-  return problem === 'missing-name' || problem === 'long-name' || problem === 'total-row';
+  return (
+    problem === 'missing-name' ||
+    problem === 'long-name' ||
+    problem === 'total-row' ||
+    problem === 'section-row'
+  );
 }
 
 function findLayoutProblem({ cells }: CsvRow, headerRow: CsvRow | null): RowProblem | null {
@@ -113,6 +124,12 @@ function findLayoutProblem({ cells }: CsvRow, headerRow: CsvRow | null): RowProb
   return headerRow.cells.every((header, index) => header === (cells[index] ?? ''))
     ? 'repeated-header'
     : null;
+}
+
+function findLabelProblem(cells: readonly string[], fields: ScarfFields): RowProblem | null {
+  const values = cells.filter(Boolean);
+  if (TOTAL_PATTERN.test(values[0] ?? '')) return 'total-row';
+  return values.length === 1 && isSectionLabel(fields.designName) ? 'section-row' : null;
 }
 
 function findFieldProblem(

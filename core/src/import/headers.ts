@@ -38,6 +38,7 @@ const FIELD_BY_HEADER = indexSpellings<CsvColumnName>({
 const HEADER_SPELLINGS = [...FIELD_BY_HEADER.keys()];
 const UNIT_WORDS = ['in', 'en', 'cm', 'inches'];
 const BRACKETED_TEXT_PATTERN = /[([（].*?[)\]）]/g;
+const TRANSACTION_PATTERN = /bought|buy|purchas|acqui|receiv|sold|ach[ae]t|kauf|compra|購入/i;
 const MAX_HEADER_LENGTH = 80;
 
 interface HeaderMatch {
@@ -50,10 +51,11 @@ interface HeaderMatch {
 export function matchHeader(header: string): HeaderMatch | null {
   if (header.length > MAX_HEADER_LENGTH) return null;
   // Text in brackets can change the meaning, as in "Price (retail)", so a match without it ranks last.
-  return (
+  const match =
     matchSpelling(header, 0) ??
-    matchSpelling(header.replace(BRACKETED_TEXT_PATTERN, ''), HEADER_SPELLINGS.length)
-  );
+    matchSpelling(header.replace(BRACKETED_TEXT_PATTERN, ''), HEADER_SPELLINGS.length);
+  // "Year (bought)" is not the year of the design.
+  return match?.field === 'year' && TRANSACTION_PATTERN.test(header) ? null : match;
 }
 
 function matchSpelling(text: string, rankOffset: number): HeaderMatch | null {

@@ -41,6 +41,7 @@ export const ROW_PROBLEM_TEXT: Record<RowProblem, string> = {
   'missing-name': 'No design name',
   'long-name': `Name is over ${MAX_DESIGN_NAME_LENGTH} characters`,
   'total-row': 'Looks like a total, not a scarf',
+  'section-row': 'Looks like a heading. It won’t apply to the rows below',
   'repeated-header': 'Repeats the headings',
   'extra-cells': 'More cells than there are headings',
   'long-notes': `Notes would be over ${formatNumber(MAX_NOTES_LENGTH)} characters`,

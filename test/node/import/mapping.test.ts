@@ -30,6 +30,19 @@ it('suggests the header whose bracketed text also names the field', async () => 
   expect(listTargets(session)).toEqual(['designName', 'labelledNote', 'priceMinor']);
 });
 
+it.each([
+  ['Year (bought)', 'labelledNote'],
+  ['Year [of purchase]', 'labelledNote'],
+  ['Année (achat)', 'labelledNote'],
+  ['Jahr (gekauft)', 'labelledNote'],
+  ['Year (approx.)', 'year'],
+  ['Price (bought)', 'priceMinor'],
+])('suggests for the header "%s" the target %s', async (header, expectedTarget) => {
+  const session = await openCsv(`Name,${header}\nRose,2019`);
+
+  expect(listTargets(session)).toEqual(['designName', expectedTarget]);
+});
+
 it('does not suggest a date or price field for a column of words', async () => {
   const session = await openCsv('Name,Bought,Cost\nRose,New,cheap');
 
@@ -190,6 +203,31 @@ it.each(['Total spent:', 'Total général :', 'Summe', 'Gesamt', '合計'])(
     expect(step.groups.invalid).toMatchObject([{ rowNumber: 3, problem: 'total-row' }]);
   },
 );
+
+describe('a section row', () => {
+  it.each(['WISH LIST', '--- For sale ---', 'Sold', '90 cm', 'From my mother:'])(
+    'is listed when it holds only "%s"',
+    async (label) => {
+      const { step } = await previewCsv(`Name,Price\nRose,\n${label},\nPaon,20`);
+
+      expect(step.groups.invalid).toMatchObject([{ rowNumber: 3, problem: 'section-row' }]);
+    },
+  );
+
+  it('is not a scarf that has the same name and another value', async () => {
+    const { step } = await previewCsv('Name,Price\nGrail,20');
+
+    expect(step.groups.ready).toHaveLength(1);
+  });
+
+  it('is imported once the user confirms its name', async () => {
+    const session = await previewCsv('Name,Price\nGrail,');
+
+    session.setRowName(2, 'Grail');
+
+    expect(session.step.groups.ready).toMatchObject([{ fields: { designName: 'Grail' } }]);
+  });
+});
 
 it('keeps an over-long name in the notes when the row is named', async () => {
   const longName = 'x'.repeat(121);

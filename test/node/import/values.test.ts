@@ -126,6 +126,9 @@ it.each([
   ['Material', 'Wool blend', { material: 'wool' }],
   ['Season', 'AW 2019/20', { season: 'autumn-winter', year: null }],
   ['Status', 'Lent to Anna', { status: 'keep' }],
+  ['Status', 'Sold', { status: 'rehome' }],
+  ['Status', 'Given away in 2019', { status: 'rehome' }],
+  ['Status', 'Sold out', { status: 'keep' }],
   ['Source', 'x'.repeat(201), { source: null }],
 ])('keeps the %s "%s" in the notes', async (header, text, expected) => {
   expect(await convertCell(header, text)).toMatchObject({

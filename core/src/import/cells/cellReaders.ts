@@ -1,4 +1,10 @@
-import { parseMaterialCell, parseSeasonCell, parseSizeCell, parseStatusCell } from './choiceCells';
+import {
+  findNearestStatus,
+  parseMaterialCell,
+  parseSeasonCell,
+  parseSizeCell,
+  parseStatusCell,
+} from './choiceCells';
 import { expandYear, parseDateCell, type DateOptions } from './dateCell';
 import { parseCurrencyCell, parsePriceCell, type PriceOptions } from './priceCell';
 import {
@@ -47,8 +53,9 @@ export const CELL_READERS: Record<ScarfFieldName, CellReader> = {
   },
   season: (text, options, fields) => readSeason(normalizeDigits(text), options, fields),
   status(text) {
-    const status = parseStatusCell(text);
-    return status && { status };
+    const exactStatus = parseStatusCell(text);
+    const status = exactStatus ?? findNearestStatus(text);
+    return status && { status, hasRemainder: exactStatus === null };
   },
   acquiredOn(text, options) {
     const acquiredOn = parseDateCell(text, options);

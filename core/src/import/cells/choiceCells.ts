@@ -29,6 +29,11 @@ const STATUS_BY_SPELLING = indexSpellings<ScarfStatus>({
   want: `want, wanted, wish, wish list, to buy, looking for, iso, grail, recherche, souhaite, wunsch,
     wunschliste, 欲しい`,
 });
+// No status means "no longer owned", so these take the nearest one.
+const NEAREST_STATUS_BY_SPELLING = indexSpellings({
+  rehome: `sold, rehomed, given away, gave away, vendu, vendue, verkauft, verschenkt, venduto,
+    vendido, 売却済, 売却済み`,
+});
 // Each size has its inch equivalents, as sellers round them.
 const SIZE_BY_SPELLING = indexSpellings<ScarfSize>({
   '45': '45, 17 in, 18 in, gavroche, gavroche 45',
@@ -38,7 +43,7 @@ const SIZE_BY_SPELLING = indexSpellings<ScarfSize>({
   '140': '140, 54 in, 55 in, 56 in',
   other: 'other',
 });
-const IGNORED_WORD_PATTERN = /^(\d+|and|et|und|pure|blend)$/;
+const IGNORED_WORD_PATTERN = /^(\d+|and|et|und|in|pure|blend)$/;
 const IGNORED_SIZE_TEXT_PATTERN = /[.,]0+\b|carre|カレ|square|shawl|chale|cms?\.?|センチ/g;
 const INCH_UNIT_PATTERN = /"|''|inch(es)?|in\b/g;
 const SQUARE_PATTERN = /^(\d+)(?:[x×*]\1)?$/;
@@ -60,6 +65,16 @@ export function parseSeasonCell(text: string): ScarfSeason | null {
 
 export function parseStatusCell(text: string): ScarfStatus | null {
   return STATUS_BY_SPELLING.get(splitWords(text).join('')) ?? null;
+}
+
+export function findNearestStatus(text: string): ScarfStatus | null {
+  return NEAREST_STATUS_BY_SPELLING.get(getSpelling(text)) ?? null;
+}
+
+/** Returns whether `text` reads like the heading of a group of rows, such as "WISH LIST" or "90 cm". */
+export function isSectionLabel(text: string): boolean {
+  const choice = parseStatusCell(text) ?? findNearestStatus(text) ?? parseSizeCell(text);
+  return choice !== null || text.endsWith(':');
 }
 
 /** Returns whether a header such as "Size (in)" gives inches as the unit of its column. */
