@@ -1,10 +1,17 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ColorName } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 
+import glyphMap from '../../assets/fonts/Ionicons.json';
+import iconFont from '../../assets/fonts/Ionicons.ttf';
 import { useTheme } from '../context/ThemeContext';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const Ionicons = createIconSet(glyphMap, 'ionicons', iconFont);
+
+export const ICON_FONT_ASSETS = Ionicons.font;
+
+/** To add an icon, list it in scripts/fonts/iconNames.ts and run `npm run fonts`. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;

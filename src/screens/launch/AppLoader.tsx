@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+import { ICON_FONT_ASSETS } from '../../components/Icon';
 import { useServices, useStores } from '../../context/AppContext';
 import { FONT_ASSETS } from '../../theme/typography';
 
@@ -15,7 +15,7 @@ export function AppLoader({ children }: { children: ReactNode }): ReactNode {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    Promise.all([stores.loadState(), loadFonts({ ...FONT_ASSETS, ...Ionicons.font })])
+    Promise.all([stores.loadState(), loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS })])
       .then(() => setIsLoaded(true), showBoundary)
       .finally(hideSplashScreen);
   }, [stores, showBoundary]);
