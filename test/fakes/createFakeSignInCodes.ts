@@ -38,7 +38,7 @@ export function createFakeSignInCodes(getTime: () => number) {
     /** Returns the normalised address. */
     consumeCode(emailText: string, code: string): string {
       const state = getUnlockedState(emailText);
-      if (state.code === null) throw new BackendError('invalid-code');
+      if (state.code === null) throw new BackendError('expired-code');
       if (getTime() - state.sentAt >= CODE_LIFETIME_MS) throw new BackendError('expired-code');
       if (code === state.code) {
         stateByEmail.delete(state.email);

@@ -52,6 +52,7 @@ export function createSignInStore(
     if (error.reason === 'email-locked') {
       store.setState({ lockedUntil: getTime() + (error.retryAfterMs ?? 0) });
     }
+    if (error.reason === 'expired-code') store.setState({ resendAvailableAt: 0 });
     return reportError(isSignInError(error.reason) ? error.reason : 'unreachable');
   }
 

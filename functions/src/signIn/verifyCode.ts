@@ -44,8 +44,8 @@ function consumeCode(
 
   return firestore.runTransaction(async (transaction) => {
     const state = await readUnlockedState(transaction, stateReference, time);
-    if (state.code === null) return createRefusal('invalid-code');
-    if (time >= state.code.expiresAt) return createRefusal('expired-code');
+    // A retry after a lost response finds no code, and only a new one can succeed.
+    if (state.code === null || time >= state.code.expiresAt) return createRefusal('expired-code');
 
     if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(state.code.hash))) {
       transaction.delete(stateReference);

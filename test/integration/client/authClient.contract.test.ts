@@ -45,7 +45,7 @@ describe.each(BACKEND_IMPLEMENTATIONS)('AuthClient of $name', (implementation) =
     await auth.verifyCode(email, code);
     await auth.signOut();
 
-    await expectRefusal(auth.verifyCode(email, code), 'invalid-code');
+    await expectRefusal(auth.verifyCode(email, code), 'expired-code');
   });
 
   it('locks the address for 15 minutes at the fifth wrong code', async () => {

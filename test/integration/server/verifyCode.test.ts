@@ -72,7 +72,7 @@ describe('code', () => {
     const code = await sendCode();
     expect(await getOutcomes([submitCode(code), submitCode(code)])).toEqual([
       'accepted',
-      'invalid-code',
+      'expired-code',
     ]);
   });
 
@@ -85,7 +85,7 @@ describe('code', () => {
   });
 
   test('is refused for another address', async () => {
-    await assertRefused(submitCode(await sendCode(), createTestEmail()), 'invalid-code');
+    await assertRefused(submitCode(await sendCode(), createTestEmail()), 'expired-code');
   });
 
   test.each([undefined, '', '12345', 'abcdef', 123456])('%j is refused', async (code) => {

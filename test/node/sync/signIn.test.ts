@@ -92,6 +92,16 @@ describe('verifyCode', () => {
     expect(device.signInState.error).toBe('expired-code');
   });
 
+  test('offers a new code at once when a lost response has spent the last one', async () => {
+    const { device, code } = await createGuestWithCode();
+    device.backend.dropNextResponse('verifyCode');
+    await device.signInState.verifyCode(code);
+
+    await device.signInState.verifyCode(code);
+
+    expect(device.signInState).toMatchObject({ error: 'expired-code', resendAvailableAt: 0 });
+  });
+
   test('sends no request for fewer than six digits', async () => {
     const { device } = await createGuestWithCode();
 
