@@ -1,3 +1,4 @@
+import { createAccountStorage } from '@silkfold/core/account/accountStorage';
 import { getMediaKey } from '@silkfold/core/backend/mediaKeys';
 import { restoreSession } from '@silkfold/core/editor/storedSession';
 import { entitlementSchema } from '@silkfold/core/premium/entitlement';
@@ -46,6 +47,25 @@ describe('version 1 device values', () => {
     expect(stores.account.getState().session).toEqual(deviceValues.account.data.session);
   });
 
+  it('open with the owner and the sync cursor', async () => {
+    const { services } = await loadFixture();
+
+    expect(await createAccountStorage(services.storage).readAccount()).toEqual(
+      deviceValues.account.data,
+    );
+  });
+
+  it('open with the purchase of the device, which a sign-out stores again', async () => {
+    const { stores, services } = await loadFixture();
+
+    await stores.account.getState().signOut();
+
+    expect(JSON.parse(services.storage.values.get('entitlements')).data).toEqual({
+      ...deviceValues.entitlements.data,
+      account: null,
+    });
+  });
+
   it('open with the entitlement of the account', async () => {
     const { stores } = await loadFixture();
 
@@ -77,12 +97,12 @@ describe('version 1 Firestore documents', () => {
     );
   });
 
-  it('pull the photo with its size', async () => {
+  it('pull the photo with every field that a device stores', async () => {
+    const { ownerId, schemaVersion, scarfId, remoteKey, ...expectedFields } = documents.photo;
+
     const { device } = await pullDocuments(documents.scarf, [documents.photo]);
 
-    expect(device.getPhotos(documents.scarf.id)).toMatchObject([
-      { id: documents.photo.id, width: 1536, height: 2048 },
-    ]);
+    expect(device.getPhotos(scarfId)).toMatchObject([expectedFields]);
   });
 
   it('have the media key that the client derives', () => {

@@ -1,5 +1,6 @@
 import { getBackupErrorText } from '@silkfold/core/backup/restoreText';
 import { writeBackup } from '@silkfold/core/backup/writeBackup';
+import { listPhotoFileNames } from '@silkfold/core/scarf/photos';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
@@ -120,6 +121,27 @@ describe('a version 1 archive', () => {
     expect(Buffer.from(readPhotoFiles(device).get(photo.fileName))).toEqual(
       Buffer.from(unzipSync(ARCHIVE)[`photos/${photo.id}.jpg`]),
     );
+  });
+
+  it('opens with every field and file', async () => {
+    const device = await loadTestStores();
+    const { 'collection.json': expectedManifest, ...expectedFiles } = unzipSync(ARCHIVE);
+
+    await restoreArchive(device, ARCHIVE);
+
+    const entries = listEntries(device);
+    const files = readPhotoFiles(device);
+    expect(entries.map(({ scarf, photos }) => ({ ...scarf, photos }))).toMatchObject(
+      JSON.parse(strFromU8(expectedManifest)).scarves.map((scarf) => ({
+        ...scarf,
+        photos: scarf.photos.map(({ entryName, thumbnailEntryName, ...photo }) => photo),
+      })),
+    );
+    expect(
+      listPhotoFileNames(entries.flatMap((entry) => entry.photos)).map((name) => [
+        ...files.get(name),
+      ]),
+    ).toEqual(Object.values(expectedFiles).map((fileBytes) => [...fileBytes]));
   });
 
   it('never uses an entry name as a file name', async () => {
