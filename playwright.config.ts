@@ -1,18 +1,17 @@
 import { defineConfig, type FullConfig } from '@playwright/test';
 
 import { LOOPBACK_HOST, OFFLINE_ENVIRONMENT } from './dev/backend/config';
+import { TEST_CLIENT_PORTS } from './dev/backend/ports';
 import { PHONE_CONTEXT_OPTIONS } from './test/e2e/phone/preview';
 import { CHROMIUM_LAUNCH_OPTIONS } from './test/utils/chromium';
 
-const WEBSITE_TEST_PORT = 15173;
-const PREVIEW_TEST_PORT = 18081;
 const WEBSITE_CONFIG = '--config dev/website/vite.config.ts';
 
 // With E2E_WEBSITE_URL, the tests use the servers of a running `npm run dev` instead of builds.
 const usesBuilds = process.env.E2E_WEBSITE_URL === undefined;
 if (usesBuilds) {
   const backendName = process.env.SILKFOLD_BACKEND ?? 'dev';
-  process.env.SILKFOLD_PREVIEW_URL ??= `http://${LOOPBACK_HOST}:${PREVIEW_TEST_PORT}/?backend=${backendName}`;
+  process.env.SILKFOLD_PREVIEW_URL ??= `http://${LOOPBACK_HOST}:${TEST_CLIENT_PORTS.preview}/?backend=${backendName}`;
 }
 
 function createWebServer(
@@ -29,8 +28,8 @@ function createWebServer(
 }
 
 const WEB_SERVERS = [
-  createWebServer(`vite build ${WEBSITE_CONFIG}`, WEBSITE_CONFIG, WEBSITE_TEST_PORT),
-  createWebServer('expo export dev --platform web', 'dev', PREVIEW_TEST_PORT),
+  createWebServer(`vite build ${WEBSITE_CONFIG}`, WEBSITE_CONFIG, TEST_CLIENT_PORTS.website),
+  createWebServer('expo export dev --platform web', 'dev', TEST_CLIENT_PORTS.preview),
 ];
 
 export default defineConfig({
@@ -53,7 +52,8 @@ export default defineConfig({
       name: 'website',
       testDir: 'test/e2e/website',
       use: {
-        baseURL: process.env.E2E_WEBSITE_URL ?? `http://${LOOPBACK_HOST}:${WEBSITE_TEST_PORT}`,
+        baseURL:
+          process.env.E2E_WEBSITE_URL ?? `http://${LOOPBACK_HOST}:${TEST_CLIENT_PORTS.website}`,
         viewport: { width: 1360, height: 860 },
       },
     },

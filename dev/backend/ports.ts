@@ -50,6 +50,9 @@ export const TEST_PORTS: BackendPorts = {
 export const METRO_PORT = 8081;
 export const WEBSITE_PORT = 5173;
 
+/** The browser tests serve their builds here. */
+export const TEST_CLIENT_PORTS = { preview: 18081, website: 15173 };
+
 /** Returns the ports that a SILKFOLD_BACKEND value selects: `test`, or by default `dev`. */
 export function getBackendPorts(backendName: string | undefined): BackendPorts {
   return backendName === 'test' ? TEST_PORTS : DEV_PORTS;

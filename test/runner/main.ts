@@ -2,8 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { assertPortsFree } from '../../dev/backend/assertPortsFree';
 import { LOOPBACK_HOST } from '../../dev/backend/config';
-import { TEST_PORTS } from '../../dev/backend/ports';
+import { TEST_CLIENT_PORTS, TEST_PORTS } from '../../dev/backend/ports';
 import { describeMissingPrerequisites } from '../../dev/backend/prerequisites';
 import { startBackend } from '../../dev/backend/startBackend';
 import { createShutdownSignal, runMain, startProcess } from '../../dev/launcher/processes';
@@ -21,6 +22,7 @@ async function main() {
   if (!command) throw new Error('Usage: node --import tsx test/runner/main.ts COMMAND [ARGS...]');
   const missingPrerequisites = await describeMissingPrerequisites();
   if (missingPrerequisites) throw new Error(missingPrerequisites);
+  await assertPortsFree(LOOPBACK_HOST, TEST_CLIENT_PORTS);
 
   const shutdownSignal = createShutdownSignal();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'silkfold-test-data-'));
