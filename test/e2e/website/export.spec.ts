@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from './fixtures';
 import { createNumberedScarves, SAMPLE_SCARVES } from './utils/accounts';
 import { answerDialog, clickButton, clickLink } from './utils/actions';
-import { isBucketUrl, respondNotFound } from './utils/statisticsScenario';
+import { BUCKET_URL_PATTERN, respondNotFound } from './utils/routes';
 import { readPdfPages } from '../../utils/readPdfPages';
 
 /** Opens Export, and returns an array that receives the document title at each call of print(). */
@@ -51,7 +51,7 @@ test('prints one page per scarf with its cover, and none of the site', async ({ 
 
 test('asks before printing without a cover that is not uploaded', async ({ page, signIn }) => {
   const printedTitles = await openExport({ page, signIn }, SAMPLE_SCARVES.slice(0, 1));
-  await page.route(isBucketUrl, respondNotFound);
+  await page.route(BUCKET_URL_PATTERN, respondNotFound);
 
   await clickButton(page, 'Export PDF');
   await expect(page.getByRole('alertdialog')).toContainText('1 cover photograph not here yet');

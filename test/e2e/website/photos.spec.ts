@@ -10,11 +10,11 @@ import {
   submitSignInForm,
   syncNow,
 } from './utils/actions';
+import { BUCKET_URL_PATTERN } from './utils/routes';
 
 const scarves = [
   { designName: 'Rose', photoFileNames: ['rose-des-vents.jpg', 'rose-des-vents-corner.jpg'] },
 ];
-const SIGNED_URL_PATTERN = /X-Amz-Signature/;
 
 test('downloads only the cover’s thumbnail for the gallery', async ({ page, signIn }) => {
   const requestedUrls = [];
@@ -23,7 +23,7 @@ test('downloads only the cover’s thumbnail for the gallery', async ({ page, si
   await signIn({ scarves });
 
   await expect.poll(() => readImageWidths(page)).toEqual([400]);
-  expect(requestedUrls.filter((url) => SIGNED_URL_PATTERN.test(url))).toEqual([
+  expect(requestedUrls.filter((url) => BUCKET_URL_PATTERN.test(url))).toEqual([
     expect.stringContaining('/thumbnail.jpg'),
   ]);
 });
@@ -32,7 +32,7 @@ test('shows a viewed photo again after its signed URL has expired', async ({ pag
   await signIn({ scarves });
   await clickLink(page, 'Rose');
   await expect.poll(() => readImageWidths(page)).toEqual([400, 400, 400, 1200]);
-  await page.route(SIGNED_URL_PATTERN, (route) => route.fulfill({ status: 403 }));
+  await page.route(BUCKET_URL_PATTERN, (route) => route.fulfill({ status: 403 }));
 
   await page.reload();
 

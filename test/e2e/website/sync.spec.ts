@@ -10,7 +10,7 @@ import {
   syncNow,
   waitForSync,
 } from './utils/actions';
-import { blockFirestore } from './utils/sessions';
+import { blockFirestore } from './utils/routes';
 
 const scarves = createNumberedScarves(2);
 

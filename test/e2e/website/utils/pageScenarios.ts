@@ -11,7 +11,8 @@ import {
   submitSignInForm,
   waitForSync,
 } from './actions';
-import { expireSessionWithUnsyncedChange, FIRESTORE_URL_PATTERN } from './sessions';
+import { FIRESTORE_URL_PATTERN } from './routes';
+import { expireSessionWithUnsyncedChange } from './sessions';
 import { createTestEmail } from '../../../runner/testBackend';
 
 const LONG_TEXT_SCARF = {

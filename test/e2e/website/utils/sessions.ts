@@ -1,14 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { changeStatus } from './actions';
-import { BACKEND_PORTS } from '../../../runner/testBackend';
-
-export const FIRESTORE_URL_PATTERN = new RegExp(`:${BACKEND_PORTS.firestore}/`);
-
-/** Unlike going offline, this still lets the page reload. */
-export function blockFirestore(page: Page) {
-  return page.route(FIRESTORE_URL_PATTERN, (route) => route.abort());
-}
+import { blockFirestore, FIRESTORE_URL_PATTERN } from './routes';
 
 /** Marks the scarf Rehome without syncing, then removes the Firebase SDK's stored session. */
 export async function expireSessionWithUnsyncedChange(page: Page, designName) {

@@ -1,18 +1,10 @@
 import { SAMPLE_SCARVES } from './accounts';
 import { clickButton, clickLink } from './actions';
+import { BUCKET_URL_PATTERN, respondNotFound } from './routes';
 import { generateScarves } from '../../../../dev/data/generateScarves';
-import { BACKEND_PORTS } from '../../../runner/testBackend';
 import { EXTREME_SPEND_SCARVES } from '../../../utils/statisticsScarves';
 
 const LARGE_COLLECTION = generateScarves(260).map((scarf) => ({ ...scarf, photoFileNames: [] }));
-
-export function isBucketUrl(url) {
-  return url.port === String(BACKEND_PORTS.bucket);
-}
-
-export function respondNotFound(route) {
-  return route.fulfill({ status: 404, headers: { 'Access-Control-Allow-Origin': '*' } });
-}
 
 /** The states of Statistics and Export, in the form of PAGE_SCENARIOS. */
 export const STATISTICS_SCENARIOS = {
@@ -41,13 +33,13 @@ export const STATISTICS_SCENARIOS = {
     await page.goto('/export');
     await inspectPage('export', '16 pages');
     const heldRoutes = [];
-    await page.route(isBucketUrl, (route) => heldRoutes.push(route));
+    await page.route(BUCKET_URL_PATTERN, (route) => heldRoutes.push(route));
     await clickButton(page, 'Export PDF');
     await inspectPage('export-running', 'Preparing page 1 of 16');
-    await page.route(isBucketUrl, (route) => route.abort());
+    await page.route(BUCKET_URL_PATTERN, (route) => route.abort());
     await Promise.all(heldRoutes.map((route) => route.abort()));
     await inspectPage('export-failed', 'The export didn’t finish');
-    await page.route(isBucketUrl, respondNotFound);
+    await page.route(BUCKET_URL_PATTERN, respondNotFound);
     await clickButton(page, 'Retry');
     await inspectPage('export-covers-missing', 'Export anyway');
     await page.keyboard.press('Escape');
