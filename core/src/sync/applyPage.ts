@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { toSyncedPhoto, toSyncedScarf } from './documentMapping';
 import { mergeEntry } from './merge';
-import { SyncError } from './syncActivity';
 import type { SyncContext } from './syncContext';
+import { SyncError } from './SyncError';
 import { applyTombstones } from './tombstones';
 import { updateEntriesInBatches } from './updateEntriesInBatches';
 import type { PageQuery } from '../backend/backend';

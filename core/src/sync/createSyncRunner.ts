@@ -1,11 +1,7 @@
 import { queueMissingFiles } from './missingFiles';
-import {
-  getSyncFailure,
-  type SyncActivity,
-  type SyncFailure,
-  type SyncProgress,
-} from './syncActivity';
+import type { SyncActivity, SyncFailure, SyncProgress } from './syncActivity';
 import { createSyncContext, type SessionContext, type SyncContext } from './syncContext';
+import { getSyncFailure } from './SyncError';
 import { syncRecords } from './syncRecords';
 import { transferPhotos } from './transferPhotos';
 import { findSignOutReason } from './verifyAccess';

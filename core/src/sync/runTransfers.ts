@@ -1,5 +1,6 @@
-import { getSyncFailure, type SyncFailure, type SyncProgress } from './syncActivity';
+import type { SyncFailure, SyncProgress } from './syncActivity';
 import type { SyncContext } from './syncContext';
+import { getSyncFailure } from './SyncError';
 import { getBackendErrorReason } from '../backend/BackendError';
 import type { PhotoIdentity } from '../backend/mediaKeys';
 import type { Photo } from '../scarf/schema';

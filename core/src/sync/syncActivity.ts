@@ -1,5 +1,3 @@
-import { getBackendErrorReason } from '../backend/BackendError';
-
 export type SyncFailure =
   | 'offline'
   | 'refused'
@@ -30,21 +28,3 @@ export const IDLE_ACTIVITY: SyncActivity = {
   progress: null,
   failure: null,
 };
-
-export class SyncError extends Error {
-  override readonly name = 'SyncError';
-  readonly failure: SyncFailure;
-
-  constructor(failure: SyncFailure, message: string) {
-    super(message);
-    this.failure = failure;
-  }
-}
-
-export function getSyncFailure(error: unknown): SyncFailure {
-  if (error instanceof SyncError) return error.failure;
-  const reason = getBackendErrorReason(error);
-  // The backend rejects only with BackendError, which leaves storage and photo files.
-  if (reason === null) return 'storage-failed';
-  return reason === 'unreachable' ? 'offline' : 'refused';
-}

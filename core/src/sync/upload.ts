@@ -1,7 +1,8 @@
 import { isUnacknowledged, needsUpload } from './backlog';
 import { runTransfers, type PhotoChanges, type TransferTarget } from './runTransfers';
-import { SyncError, type SyncFailure } from './syncActivity';
+import type { SyncFailure } from './syncActivity';
 import type { SyncContext } from './syncContext';
+import { SyncError } from './SyncError';
 import { getMediaKey, type PhotoVariant } from '../backend/mediaKeys';
 
 // A batch shares one signing request per variant, and its files are held in memory together.
