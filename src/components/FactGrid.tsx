@@ -4,13 +4,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { useFontScale } from '../hooks/useFontScale';
 
-/** Labelled values in two columns. An odd last one takes the whole row. */
+const MIN_CELL_WIDTH = 110;
+
+/** Labelled values in two columns, or one with large text. An odd last one takes the whole row. */
 export function FactGrid({ fields }: { fields: readonly DisplayField[] }): ReactNode {
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   return (
     <View style={styles.grid}>
       {fields.map(({ label, value }) => (
-        <View key={label} accessible style={styles.cell}>
+        <View key={label} accessible style={[styles.cell, { minWidth }]}>
           <Text variant="overline" color="textSecondary">
             {label}
           </Text>

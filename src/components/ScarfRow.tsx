@@ -1,14 +1,18 @@
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
-import { RADII } from '@silkfold/core/theme/tokens';
+import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from './Card';
 import { ScarfImage } from './ScarfImage';
 import { Text } from './Text';
+import { useScaledWindowSize } from '../hooks/useScaledWindowSize';
 
 const THUMBNAIL_SIZE = 76;
+const MAX_LINE_COUNT = 4;
+// In a narrower scaled window, the accessory moves below the text.
+const MIN_WIDTH_FOR_SIDE_ACCESSORY = 310;
 
 interface ScarfRowProps {
   entry: ScarfEntry;
@@ -19,20 +23,23 @@ interface ScarfRowProps {
 }
 
 export function ScarfRow({ entry, details, accessory, style }: ScarfRowProps): ReactNode {
+  const isStacked = useScaledWindowSize().width < MIN_WIDTH_FOR_SIDE_ACCESSORY;
+  const detailLines = details.filter(Boolean);
   return (
     <Card style={[styles.row, style]}>
       <ScarfImage photo={getCoverPhoto(entry)} style={styles.thumbnail} />
       <View style={styles.text}>
-        <Text variant="name" numberOfLines={2}>
+        <Text variant="name" numberOfLines={MAX_LINE_COUNT - detailLines.length}>
           {entry.scarf.designName}
         </Text>
-        {details.filter(Boolean).map((detail, index) => (
+        {detailLines.map((detail, index) => (
           <Text key={index} variant="small" color="textSecondary" numberOfLines={1}>
             {detail}
           </Text>
         ))}
+        {isStacked && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
-      {accessory}
+      {!isStacked && <View style={styles.sideAccessory}>{accessory}</View>}
     </Card>
   );
 }
@@ -49,4 +56,11 @@ const styles = StyleSheet.create({
   },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   text: { flex: 1, gap: 2 },
+  sideAccessory: { alignItems: 'flex-end', gap: SPACING.md, paddingVertical: SPACING.xs },
+  stackedAccessory: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

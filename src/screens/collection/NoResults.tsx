@@ -3,18 +3,19 @@ import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { getNoResultsText } from '@silkfold/core/content/collection';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useQueryStore } from '../../hooks/useStores';
 
 // In a shorter window, the icon or locked message would move what follows under the keyboard or the add button.
 const FULL_LAYOUT_MIN_HEIGHT = 760;
 
 export function NoResults(): ReactNode {
-  const isCompact = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
+  const isCompact = useScaledWindowSize().height < FULL_LAYOUT_MIN_HEIGHT;
   const lockedCount = useQueryStore((state) => state.lockedCount);
   const hasFilters = useQueryStore((state) => countSelectedFilters(state.filters) > 0);
   const updateQuery = useQueryStore((state) => state.updateQuery);

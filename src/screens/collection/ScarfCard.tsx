@@ -95,10 +95,10 @@ function ListContent({ entry, isSelected }: CardContentProps): ReactNode {
       entry={entry}
       details={[scarf.designer, [scarf.year, formatSize(scarf)].filter(Boolean).join(' · ')]}
       accessory={
-        <View style={styles.accessory}>
+        <>
           <SelectionMark isSelected={isSelected} />
           <StatusBadge status={scarf.status} />
-        </View>
+        </>
       }
       style={isSelected && styles.selectedRow}
     />
@@ -133,7 +133,6 @@ const useStyles = createStyleHook((colors) => {
     selectedFrame: { ...outline, outlineOffset: 2 },
     selectedRow: outline,
     line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-    accessory: { alignItems: 'flex-end', gap: SPACING.md },
     // The mark is taller than a line of text, and must not change the card's height.
     mark: { marginVertical: -SPACING.xs },
   };

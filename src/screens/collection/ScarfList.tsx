@@ -1,22 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { Keyboard, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { LockedBanner } from './LockedBanner';
 import { NoResults } from './NoResults';
 import { CARD_MARGIN, ScarfCard } from './ScarfCard';
 import type { CollectionView } from './useCollectionView';
 import { useListEntries } from './useListEntries';
-import { useSearchCacheWarmup } from './useSearchCacheWarmup';
 import type { Selection } from './useSelection';
 import { useStores } from '../../context/AppContext';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 
-// Each column appears from its window width. With DRAW_DISTANCE, these keep at most 40 cards mounted.
+// Each column appears from its scaled window width. With DRAW_DISTANCE, these keep at most 40 cards mounted.
 const COLUMN_BREAKPOINTS: Record<CollectionView, readonly number[]> = {
-  gallery: [0, 0, 560, 760, 1100],
+  gallery: [0, 270, 560, 760, 1100],
   list: [0, 720],
 };
 const DRAW_DISTANCE = 250;
@@ -32,13 +39,13 @@ interface ScarfListProps extends Pick<ScrollViewProps, 'refreshControl'> {
 
 export function ScarfList({ view, selection, notices, refreshControl }: ScarfListProps): ReactNode {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const entries = useListEntries();
   const listRef = useScrollResetOnQueryChange();
   const { selectedIds, toggleScarf } = selection;
   const columnCount = COLUMN_BREAKPOINTS[view].filter((minWidth) => width >= minWidth).length;
 
-  useSearchCacheWarmup();
+  useScrollToTop(listRef);
 
   const openScarf = useCallback(
     (scarfId: string) => {
@@ -85,7 +92,7 @@ export function ScarfList({ view, selection, notices, refreshControl }: ScarfLis
   );
 }
 
-function useScrollResetOnQueryChange(): Ref<FlashListRef<ScarfEntry>> {
+function useScrollResetOnQueryChange(): RefObject<FlashListRef<ScarfEntry> | null> {
   const { query } = useStores();
   const listRef = useRef<FlashListRef<ScarfEntry>>(null);
   useEffect(

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { CollectionView } from './useCollectionView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useQueryStore } from '../../hooks/useStores';
 import { layoutStyles } from '../../theme/layout';
 
@@ -42,13 +43,13 @@ export function SearchRow({ view, onChangeView }: SearchRowProps): ReactNode {
 }
 
 function CollectionSearchField(): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const searchText = useQueryStore((state) => state.searchText);
   const updateQuery = useQueryStore((state) => state.updateQuery);
   return (
     <SearchField
       label={ACTION_LABELS.searchScarves}
-      placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Search' : undefined}
+      placeholder={width < FULL_PLACEHOLDER_MIN_WIDTH ? 'Search' : undefined}
       value={searchText}
       onChangeText={(text) => updateQuery({ searchText: text })}
       style={layoutStyles.fill}

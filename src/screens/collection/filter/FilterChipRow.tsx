@@ -35,6 +35,8 @@ export function FilterChipRow(): ReactNode {
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        // iOS ignores a tap on the status bar while two scroll views accept it.
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
