@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import {
   formatRemainingRetention,
-  getDeletedEntries,
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
@@ -36,7 +35,7 @@ export function RecentlyDeletedScreen({
   navigation,
 }: RootScreenProps<'RecentlyDeleted'>): ReactNode {
   const { restoreScarves } = useScarfActions();
-  const deletedEntries = useCollectionStore((state) => getDeletedEntries(state.entries));
+  const deletedEntries = useCollectionStore((state) => state.deletedEntries);
   const showToast = useToastStore((state) => state.showToast);
 
   function viewScarves(ids: readonly string[]): void {
