@@ -1,12 +1,13 @@
 import { SCARF_STATUSES } from '@silkfold/core/scarf/fields';
 import { STATUS_LABELS } from '@silkfold/core/scarf/labels';
-import { RADII, SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
+import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSelectedEntries, type Selection } from './useSelection';
 import { Button } from '../../components/Button';
 import { DeleteScarvesSheet } from '../../components/DeleteScarvesSheet';
+import { FixedBar } from '../../components/FixedBar';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
 import { useScarfActions } from '../../hooks/useScarfActions';
@@ -34,7 +35,7 @@ export function SelectionActions({ selection }: { selection: Selection }): React
   }
 
   return (
-    <View role="toolbar" style={styles.toolbar}>
+    <FixedBar role="toolbar" style={styles.toolbar}>
       <Button
         label="Change status"
         icon="pricetag-outline"
@@ -73,23 +74,19 @@ export function SelectionActions({ selection }: { selection: Selection }): React
         onConfirm={() => void runAction(() => deleteScarves(entries))}
         onClose={closeSheet}
       />
-    </View>
+    </FixedBar>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   toolbar: {
-    position: 'absolute',
-    bottom: SPACING.gutter,
-    alignSelf: 'center',
     flexDirection: 'row',
-    maxWidth: '96%',
-    padding: SPACING.sm - 1,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: SHADOWS.floating,
   },
-  button: { flexShrink: 1, paddingHorizontal: SPACING.lg },
+  button: { flexGrow: 1, flexShrink: 1, maxWidth: 240, paddingHorizontal: SPACING.xs },
 }));
