@@ -15,7 +15,11 @@
 }
 
 .name {
+  display: -webkit-box;
+  overflow: hidden;
   font: var(--type-name);
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .retention {

@@ -1,6 +1,5 @@
 import {
   formatRemainingRetention,
-  getDeletedEntries,
   type DeletedEntry,
 } from '@silkfold/core/collection/recentlyDeleted';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
@@ -11,7 +10,6 @@ import {
   RETENTION_MESSAGE,
 } from '@silkfold/core/content/collection';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
-import { clsx } from 'clsx';
 import { trashOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -26,7 +24,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCollectionStore } from '../../hooks/useStores';
 
 export function RecentlyDeletedPage(): ReactElement {
-  const deletedEntries = useCollectionStore((state) => getDeletedEntries(state.entries));
+  const deletedEntries = useCollectionStore((state) => state.deletedEntries);
   const restoreScarves = useCollectionStore((state) => state.restoreScarves);
   const time = useCurrentTime(60_000);
 
@@ -63,7 +61,7 @@ export function RecentlyDeletedPage(): ReactElement {
             <div key={entry.id} role="listitem" className={styles.row}>
               <ScarfImage scarfId={entry.id} photo={getCoverPhoto(entry)} />
               <div>
-                <p className={clsx('truncate', styles.name)}>{entry.scarf.designName}</p>
+                <p className={styles.name}>{entry.scarf.designName}</p>
                 <p className={styles.retention}>
                   {formatRemainingRetention(entry.scarf.deletedAt, time)}
                 </p>
