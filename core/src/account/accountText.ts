@@ -1,12 +1,13 @@
 import type { SignOutReason } from './accountStorage';
 import type { OwnerConflict } from './ownerConflict';
 import { getBackendErrorReason } from '../backend/BackendError';
+import type { TitledMessage } from '../content/titledMessage';
 import { formatCount, formatScarfCount } from '../scarf/labels';
 import type { CoreServices } from '../services';
 
 export const SIGN_OUT_TITLE = 'Sign out?';
 
-export const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }> = {
+export const SIGN_OUT_NOTICES: Record<SignOutReason, TitledMessage> = {
   expired: {
     title: 'Please sign in again',
     message: 'Your sign-in has expired. Nothing is lost: your changes will sync once you are back.',

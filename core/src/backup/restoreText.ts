@@ -1,7 +1,8 @@
 import type { RestoreCounts } from './applyBackup';
 import { BackupError, type BackupErrorReason } from './BackupError';
 import type { RestoreTaskName, VerifiedStep } from './restoreStore';
-import { UNREADABLE_FILE_TEXT, type TitledMessage } from '../import/fileErrorText';
+import type { TitledMessage } from '../content/titledMessage';
+import { UNREADABLE_FILE_TEXT } from '../import/fileErrorText';
 import { formatProgress } from '../import/resultText';
 import type { RunningTask } from '../import/taskRunner';
 import { formatTimestampDate } from '../scarf/dates';

@@ -1,12 +1,8 @@
+import type { TitledMessage } from './titledMessage';
 import { RETENTION_DAYS } from '../collection/recentlyDeleted';
 import { SORT_ORDER_LABELS, type SortOrder } from '../collection/sort';
 import { formatNumber, formatScarfCount } from '../scarf/labels';
 import type { ScarfEntry } from '../scarf/schema';
-
-interface TitledText {
-  title: string;
-  message: string;
-}
 
 export const EMPTY_COLLECTION_TITLE = 'Add your first scarf';
 export const EMPTY_LOOKBOOK_TITLE = 'Nothing to leaf through';
@@ -17,27 +13,27 @@ export const CHANGE_FAILED_MESSAGE =
 
 export const RETENTION_MESSAGE = `Deleted scarves wait here for ${RETENTION_DAYS} days.`;
 
-export const NOTHING_DELETED_TEXT: TitledText = {
+export const NOTHING_DELETED_TEXT: TitledMessage = {
   title: 'Nothing deleted lately',
   message: `If you delete a scarf by mistake, you have ${RETENTION_DAYS} days to bring it back from here.`,
 };
 
-export const DELETED_SCARF_TEXT: TitledText = {
+export const DELETED_SCARF_TEXT: TitledMessage = {
   title: 'This scarf was deleted',
   message: 'It is in Recently deleted, with its photographs, and you can still bring it back.',
 };
 
-export const UNKNOWN_SCARF_TEXT: TitledText = {
+export const UNKNOWN_SCARF_TEXT: TitledMessage = {
   title: 'We can’t find that scarf',
   message: 'It may have been removed for good, or belong to another account.',
 };
 
-export const PREMIUM_ENDED_TEXT: TitledText = {
+export const PREMIUM_ENDED_TEXT: TitledMessage = {
   title: 'Premium has ended',
   message: 'Every scarf is still saved. The free version shows the first ten.',
 };
 
-export function getNoResultsText(lockedCount: number): TitledText {
+export function getNoResultsText(lockedCount: number): TitledMessage {
   if (lockedCount === 0) {
     return {
       title: 'No scarves match',
@@ -55,14 +51,14 @@ export function getLockedBannerMessage(lockedCount: number): string {
   return lockedCount === 1 ? 'It is saved, and stays saved.' : 'They are saved, and stay saved.';
 }
 
-export function getUnreadableText(unreadableCount: number): TitledText {
+export function getUnreadableText(unreadableCount: number): TitledMessage {
   return {
     title: `${formatScarfCount(unreadableCount)} couldn’t be opened`,
     message: `We have left ${unreadableCount === 1 ? 'it' : 'them'} untouched, and the rest of your collection is safe. Restarting or updating Silkfold may help.`,
   };
 }
 
-export function getDeleteConfirmationText(entries: readonly ScarfEntry[]): TitledText {
+export function getDeleteConfirmationText(entries: readonly ScarfEntry[]): TitledMessage {
   return {
     title: `Delete ${entries.length === 1 ? 'this scarf' : formatScarfCount(entries.length)}?`,
     message: `You can restore ${entries.length === 1 ? `“${describeEntries(entries)}”` : 'them'} from Recently deleted for ${RETENTION_DAYS} days.`,

@@ -1,8 +1,8 @@
 import type { ImportRow, RowProblem } from './convertRow';
-import type { TitledMessage } from './fileErrorText';
 import type { RowGroupName, RowGroups } from './groupRows';
 import { formatExcerpts } from './mappingText';
 import { FREE_SCARF_LIMIT } from '../collection/freeLimit';
+import type { TitledMessage } from '../content/titledMessage';
 import { MAX_DESIGN_NAME_LENGTH, MAX_NOTES_LENGTH } from '../scarf/fields';
 import {
   formatCount,

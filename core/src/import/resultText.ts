@@ -1,8 +1,8 @@
-import type { TitledMessage } from './fileErrorText';
 import type { RowGroups } from './groupRows';
 import type { ImportTaskName, ResultStep } from './importState';
 import type { RunningTask } from './taskRunner';
 import { ACTION_LABELS } from '../content/actionLabels';
+import type { TitledMessage } from '../content/titledMessage';
 import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
 import type { TaskProgress } from '../utils/timeSlices';
 

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
-import type { TitledMessage } from '@silkfold/core/import/fileErrorText';
+import type { TitledMessage } from '@silkfold/core/content/titledMessage';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';

@@ -1,0 +1,4 @@
+export interface TitledMessage {
+  title: string;
+  message: string;
+}
