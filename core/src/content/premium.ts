@@ -6,7 +6,7 @@ export const PREMIUM_BENEFITS = [
   {
     icon: 'infinite-outline',
     title: 'Your whole collection',
-    text: 'No ten-scarf limit, here or on the web',
+    text: 'No ten-scarf limit, on any device',
   },
   {
     icon: 'stats-chart-outline',
