@@ -2,7 +2,7 @@ import { indexSpellings, splitWords } from './cells/spellings';
 import type { CsvColumnName } from '../export/csvColumns';
 import { isCurrencyCode } from '../scarf/currencies';
 
-// When two columns name one field, the earlier spelling wins.
+// When two columns name one field, the earlier spelling takes precedence.
 const FIELD_BY_HEADER = indexSpellings<CsvColumnName>({
   designName: `design name, scarf name, name, title, design, design title, name of design, scarf,
     scarves, item name, item, product name, product, pattern name, pattern, model, titre, nom, titel,

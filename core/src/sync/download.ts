@@ -22,7 +22,7 @@ export async function downloadPhotos(
 
   async function downloadFile(target: TransferTarget): Promise<PhotoChanges> {
     const bytes = await backend.mediaStore.get(getMediaKey(target, variant));
-    // A document precedes its bytes, so the next sync asks again.
+    // A document precedes its bytes, so the next sync retries.
     if (bytes === null) return undefined;
     const fileName = createPhotoFileNames(target.photoId)[nameField];
     context.assertSessionActive();
@@ -37,7 +37,7 @@ export async function downloadPhotos(
     needsTransfer: (photo) =>
       photo.deletedAt === null &&
       photo[nameField] === null &&
-      // A recovery would upload a lone full image as its own thumbnail.
+      // Without a thumbnail file, a recovery would upload the full image as the thumbnail.
       (variant === 'thumbnail' || photo.thumbnailFileName !== null),
     startTransfers: (targets) => targets.map(downloadFile),
     onBeforeBatch,

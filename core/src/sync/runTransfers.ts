@@ -26,7 +26,7 @@ interface TransferPlan {
   onBeforeBatch?: () => Promise<void>;
 }
 
-/** Runs `plan` on every photo that needs it. One failed photo does not hold back the others. */
+/** Runs `plan` on every photo that needs it. One failed photo does not block the others. */
 export async function runTransfers(
   context: SyncContext,
   plan: TransferPlan,

@@ -20,10 +20,10 @@ const UNITLESS_SIZE_PATTERN = /^\d[\d.,x×* ]*$/i;
 
 type CellOptions = DateOptions & PriceOptions & { isSizeInInches: boolean };
 
-/** `hasRemainder` marks a cell that says more than the fields hold. */
+/** `hasRemainder` marks a cell with content that the returned fields omit. */
 type CellReading = Partial<ScarfFields> & { hasRemainder?: boolean };
 
-/** Returns null when `text` does not fit the field. `fields` holds what the earlier readers gave. */
+/** Returns null when `text` is invalid for the field. `fields` holds the results of the earlier readers. */
 type CellReader = (text: string, options: CellOptions, fields: ScarfFields) => CellReading | null;
 
 /** In the order in which they run. */

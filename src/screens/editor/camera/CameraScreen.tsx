@@ -62,7 +62,7 @@ export function CameraScreen({ onAccept, onClose }: CameraScreenProps): ReactNod
   }
 
   function acceptPicture(image: SourceImage): void {
-    // The button can be pressed again while the modal slides away.
+    // The button can be pressed again during the modal's closing transition.
     if (isAcceptedRef.current) return;
     isAcceptedRef.current = true;
     onAccept(image);
