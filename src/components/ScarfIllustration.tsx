@@ -14,18 +14,28 @@ const IMAGES_BY_VARIANT = {
   collection: [peonyImage, starChartImage, carpImage],
   premium: [peacockImage, fansImage, tasselsImage],
 };
-const MAX_WIDTH = 360;
+const MAX_WIDTH = 460;
+const HEIGHT_RATIO = 0.54;
+
+interface ScarfIllustrationProps {
+  variant: keyof typeof IMAGES_BY_VARIANT;
+  maxHeight?: number;
+}
 
 /** Three overlapping scarves. */
 export function ScarfIllustration({
   variant,
-}: {
-  variant: keyof typeof IMAGES_BY_VARIANT;
-}): ReactNode {
+  maxHeight = Infinity,
+}: ScarfIllustrationProps): ReactNode {
   const window = useWindowDimensions();
-  const width = Math.min(MAX_WIDTH, window.width - 2 * SPACING.gutter, window.height * 0.42);
+  const width = Math.min(
+    MAX_WIDTH,
+    window.width - 2 * SPACING.gutter,
+    window.height * 0.42,
+    maxHeight / HEIGHT_RATIO,
+  );
   return (
-    <View aria-hidden style={[styles.container, { width, height: width * 0.54 }]}>
+    <View aria-hidden style={[styles.container, { width, height: width * HEIGHT_RATIO }]}>
       {IMAGES_BY_VARIANT[variant].map((source, index) => {
         const direction = index - 1;
         const isCenter = direction === 0;

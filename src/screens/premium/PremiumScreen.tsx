@@ -1,30 +1,20 @@
-import {
-  PREMIUM_BENEFITS,
-  PREMIUM_HEADLINE,
-  PREMIUM_PRODUCT_NAME,
-} from '@silkfold/core/content/premium';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EntitlementSummary } from './EntitlementSummary';
+import { PremiumOverview } from './PremiumOverview';
 import { PurchaseActions } from './PurchaseActions';
 import { usePurchase } from './usePurchase';
-import { FeatureList } from '../../components/FeatureList';
+import { CenteredContent } from '../../components/CenteredContent';
 import { IconButton } from '../../components/IconButton';
-import { ScarfIllustration } from '../../components/ScarfIllustration';
-import { Screen, ScreenContent } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/AppContext';
 import { useEntitlementStore, useToastStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 import { layoutStyles } from '../../theme/layout';
 
-// On a shorter window, the illustration would push the benefits out of view.
-const MIN_ILLUSTRATED_HEIGHT = 720;
-
 export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>): ReactNode {
-  const { height } = useWindowDimensions();
   const { playHaptic } = useServices();
   const isPremium = useEntitlementStore((state) => state.isPremium);
   const showToast = useToastStore((state) => state.showToast);
@@ -56,8 +46,7 @@ export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>)
           style={styles.closeButton}
           onPress={() => navigation.goBack()}
         />
-        <ScreenContent
-          contentContainerStyle={styles.content}
+        <CenteredContent
           footer={
             isSummaryShown ? (
               <EntitlementSummary onContinue={continueToDestination} />
@@ -66,19 +55,8 @@ export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>)
             )
           }
         >
-          {height >= MIN_ILLUSTRATED_HEIGHT && <ScarfIllustration variant="premium" />}
-          <View style={styles.heading}>
-            <Text variant="overline" color="primary" align="center">
-              {PREMIUM_PRODUCT_NAME}
-            </Text>
-            <Text role="heading" variant="display" align="center">
-              {PREMIUM_HEADLINE}
-            </Text>
-          </View>
-          <View style={styles.benefits}>
-            <FeatureList features={PREMIUM_BENEFITS} />
-          </View>
-        </ScreenContent>
+          <PremiumOverview />
+        </CenteredContent>
       </View>
     </Screen>
   );
@@ -86,7 +64,4 @@ export function PremiumScreen({ navigation, route }: RootScreenProps<'Premium'>)
 
 const styles = StyleSheet.create({
   closeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.gutter, zIndex: 1 },
-  content: { justifyContent: 'center', gap: SPACING.xl, paddingTop: SPACING.xxxl },
-  heading: { gap: SPACING.md },
-  benefits: { width: '100%', maxWidth: 326, alignSelf: 'center' },
 });
