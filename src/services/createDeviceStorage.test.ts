@@ -2,18 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDeviceStorage } from './createDeviceStorage';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
+import { fakeNativeStorage } from '../../test/fakes/fakeNativeStorage';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const fakes = jest.requireActual('../../test/fakes/fakeNativeStorage');
+  jest.requireActual('react-native').NativeModules.RNCAsyncStorage = fakes.fakeNativeStorage;
+  return jest.requireActual('@react-native-async-storage/async-storage');
+});
 
-const readPairs = AsyncStorage.multiGet.getMockImplementation();
-const writePairs = AsyncStorage.multiSet.getMockImplementation();
-
-beforeEach(async () => {
-  AsyncStorage.multiSet.mockImplementation(writePairs);
-  AsyncStorage.multiGet.mockImplementation(readPairs);
-  await AsyncStorage.clear();
+beforeEach(() => {
+  jest.useRealTimers();
+  Object.assign(fakeNativeStorage, { values: new Map(), unreadableKey: null, isDiskFull: false });
 });
 
 function parseItems(items) {
@@ -45,6 +44,15 @@ describe.each([
     expect(parseItems(await storage.getItemsByPrefix('scarf:'))).toEqual([['scarf:1', 'Été']]);
   });
 
+  it('passes the items with a key prefix to onPage', async () => {
+    const storage = await createFilledStorage();
+    const pages = [];
+
+    await storage.getItemsByPrefix('scarf:', (items) => pages.push(items));
+
+    expect(parseItems(pages.flat())).toEqual([['scarf:1', 'Été']]);
+  });
+
   it('removes only the given keys', async () => {
     const storage = await createFilledStorage();
 
@@ -65,9 +73,7 @@ it('reports only the failing row among 1,200 as unreadable', async () => {
   await storage.setItems(
     Array.from({ length: 1200 }, (_, index) => ({ key: `scarf:${index}`, value: '1' })),
   );
-  AsyncStorage.multiGet.mockImplementation((keys) =>
-    keys.includes('scarf:700') ? Promise.reject(new Error('Row too big')) : readPairs(keys),
-  );
+  fakeNativeStorage.unreadableKey = 'scarf:700';
 
   const items = await storage.getItemsByPrefix('scarf:');
 
@@ -75,8 +81,21 @@ it('reports only the failing row among 1,200 as unreadable', async () => {
   expect(items.filter((item) => item.value === null)).toEqual([{ key: 'scarf:700', value: null }]);
 });
 
+it('reads a value while a concurrent read of another key fails', async () => {
+  const storage = createDeviceStorage();
+  await storage.setItems([{ key: 'settings', value: '2' }]);
+  fakeNativeStorage.unreadableKey = 'scarf:1';
+
+  const [items] = await Promise.all([
+    storage.getItems(['settings']),
+    storage.getItems(['scarf:1']),
+  ]);
+
+  expect(parseItems(items)).toEqual([['settings', 2]]);
+});
+
 it('reports a listed key without a value as unreadable', async () => {
-  AsyncStorage.getAllKeys.mockResolvedValueOnce(['scarf:1']);
+  fakeNativeStorage.values.set('scarf:1', null);
 
   expect(await createDeviceStorage().getItemsByPrefix('scarf:')).toEqual([
     { key: 'scarf:1', value: null },
@@ -87,11 +106,10 @@ describe('after a failed write that iOS has cached', () => {
   async function failWrite(key) {
     const storage = createDeviceStorage();
     await storage.setItems([{ key: 'scarf:1', value: '"stored"' }]);
-    AsyncStorage.multiSet.mockImplementation(async (pairs) => {
-      await writePairs(pairs);
-      throw new Error('Failed to write value.');
-    });
-    await expect(storage.setItems([{ key, value: '"unwritten"' }])).rejects.toThrow('Failed');
+    fakeNativeStorage.isDiskFull = true;
+    await expect(storage.setItems([{ key, value: '"unwritten"' }])).rejects.toMatchObject([
+      { message: 'Failed to write value.' },
+    ]);
     return storage;
   }
 

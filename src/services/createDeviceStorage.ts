@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { READ_PAGE_SIZE, readInPages } from '@silkfold/core/db/readInPages';
 import type { KeyValueStorage, StorageItem } from '@silkfold/core/db/storage';
 import { splitIntoBatches } from '@silkfold/core/utils/batches';
 import { createLock } from '@silkfold/core/utils/createLock';
-
-const READ_PAGE_SIZE = 500;
 
 // iOS keeps values of up to 1,024 characters in one manifest, which it rewrites on every save.
 // A longer value gets its own atomically written file. JSON ignores the trailing spaces.
@@ -12,11 +11,9 @@ const MIN_VALUE_LENGTH = 1025;
 export function createDeviceStorage(): KeyValueStorage {
   return {
     getItems: readItems,
-    async getItemsByPrefix(keyPrefix) {
+    async getItemsByPrefix(keyPrefix, onPage) {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      const valueByKey = new Map((await readItems(keys)).map(({ key, value }) => [key, value]));
-      // iOS lists a key whose file is missing and returns no value for it, which counts as unreadable.
-      return keys.map((key) => ({ key, value: valueByKey.get(key) ?? null }));
+      return readInPages(keys, readListedItems, onPage);
     },
     async setItems(items) {
       const keys = items.map(({ key }) => key);
@@ -51,6 +48,12 @@ async function restoreItems(
   await Promise.allSettled([AsyncStorage.multiRemove(addedKeys), writeItems(previousItems)]);
 }
 
+/** iOS lists a key whose file is missing and returns no value for it, which counts as unreadable. */
+async function readListedItems(keys: readonly string[]): Promise<StorageItem[]> {
+  const valueByKey = new Map((await readPage(keys)).map(({ key, value }) => [key, value]));
+  return keys.map((key) => ({ key, value: valueByKey.get(key) ?? null }));
+}
+
 async function readItems(
   keys: readonly string[],
   pageSize = READ_PAGE_SIZE,
@@ -60,7 +63,10 @@ async function readItems(
 
 async function readPage(keys: readonly string[]): Promise<StorageItem[]> {
   try {
-    const pairs = await AsyncStorage.multiGet(keys);
+    const request = AsyncStorage.multiGet(keys);
+    // Otherwise the reads of one tick merge into one request, in quadratic time, and fail together.
+    AsyncStorage.flushGetRequests();
+    const pairs = await request;
     return pairs.filter(([, value]) => value !== null).map(([key, value]) => ({ key, value }));
   } catch {
     // One bad row fails a whole multiGet, so the page is halved until that row stands alone.

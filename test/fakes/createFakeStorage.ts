@@ -16,8 +16,11 @@ export function createFakeStorage(values = new Map<string, string | null>()): Fa
     writtenKeys: [],
     isDiskFull: false,
     getItems: async (keys) => keys.filter((key) => values.has(key)).map(readItem),
-    getItemsByPrefix: async (keyPrefix) =>
-      [...values.keys()].filter((key) => key.startsWith(keyPrefix)).map(readItem),
+    async getItemsByPrefix(keyPrefix, onPage) {
+      const items = [...values.keys()].filter((key) => key.startsWith(keyPrefix)).map(readItem);
+      onPage?.(items);
+      return items;
+    },
     async setItems(items) {
       if (storage.isDiskFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
       for (const { key, value } of items) {

@@ -1,7 +1,7 @@
-import { getFilterValue, type FilterField } from './filters';
+import { toFilterValue, type FilterField } from './filters';
 import { SCARF_SEASONS, SCARF_SIZES, SCARF_STATUSES } from '../scarf/fields';
 import { SEASON_LABELS, SIZE_LABELS, STATUS_LABELS } from '../scarf/labels';
-import type { ScarfEntry } from '../scarf/schema';
+import type { Scarf, ScarfEntry } from '../scarf/schema';
 import { compareText } from '../utils/compareText';
 import { memoizeByReference } from '../utils/memoize';
 
@@ -26,14 +26,21 @@ export const getFilterOptions = memoizeByReference(
   }),
 );
 
+/** Counts the stored values first, so that each distinct one is normalised once. */
 function countValues(entries: readonly ScarfEntry[], field: FilterField): FilterOption[] {
-  const optionByValue = new Map<string, FilterOption>();
+  const countByStoredValue = new Map<Scarf[FilterField], number>();
   for (const { scarf } of entries) {
-    const value = getFilterValue(scarf, field);
+    const storedValue = scarf[field];
+    countByStoredValue.set(storedValue, (countByStoredValue.get(storedValue) ?? 0) + 1);
+  }
+
+  const optionByValue = new Map<string, FilterOption>();
+  for (const [storedValue, count] of countByStoredValue) {
+    const value = toFilterValue(field, storedValue);
     if (value === null) continue;
     const option = optionByValue.get(value);
-    if (option) option.count += 1;
-    else optionByValue.set(value, { value, label: String(scarf[field]), count: 1 });
+    if (option) option.count += count;
+    else optionByValue.set(value, { value, label: String(storedValue), count });
   }
   return [...optionByValue.values()];
 }

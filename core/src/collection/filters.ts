@@ -5,7 +5,7 @@ import { memoizeByText } from '../utils/memoize';
 export const FILTER_FIELDS = ['status', 'size', 'designer', 'season', 'year'] as const;
 export type FilterField = (typeof FILTER_FIELDS)[number];
 
-/** The selected values of each field, as getFilterValue returns them. */
+/** The selected values of each field, as toFilterValue returns them. */
 export type Filters = Readonly<Record<FilterField, readonly string[]>>;
 
 export const EMPTY_FILTERS: Filters = { status: [], size: [], designer: [], season: [], year: [] };
@@ -21,10 +21,9 @@ export const FILTER_FIELD_LABELS: Record<FilterField, string> = {
 const normalizeDesigner = memoizeByText(normalizeSearchText);
 
 /** Designers that differ only in case or accents have the same value. */
-export function getFilterValue(scarf: Scarf, field: FilterField): string | null {
-  if (field === 'designer') return scarf.designer ? normalizeDesigner(scarf.designer) : null;
-  if (field === 'year') return scarf.year?.toString() ?? null;
-  return scarf[field];
+export function toFilterValue(field: FilterField, storedValue: Scarf[FilterField]): string | null {
+  if (!storedValue) return null;
+  return field === 'designer' ? normalizeDesigner(String(storedValue)) : String(storedValue);
 }
 
 /** Values combine with OR within a field and with AND across fields. */
@@ -36,7 +35,9 @@ export function filterEntries(
   for (const field of FILTER_FIELDS) {
     const selectedValues = new Set<string | null>(filters[field]);
     if (selectedValues.size > 0) {
-      matches = matches.filter((entry) => selectedValues.has(getFilterValue(entry.scarf, field)));
+      matches = matches.filter(({ scarf }) =>
+        selectedValues.has(toFilterValue(field, scarf[field])),
+      );
     }
   }
   return matches;

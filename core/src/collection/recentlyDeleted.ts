@@ -1,6 +1,6 @@
+import type { EntryChanges } from '../db/repository';
 import { formatCount } from '../scarf/labels';
 import type { Scarf, ScarfEntry, StoredEntry } from '../scarf/schema';
-import { memoizeByReference } from '../utils/memoize';
 
 export const RETENTION_DAYS = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -12,13 +12,16 @@ export function isDeletedEntry(entry: StoredEntry | null): entry is DeletedEntry
   return typeof entry?.scarf?.deletedAt === 'number';
 }
 
-/** Returns the soft-deleted entries, most recently deleted first. */
-export const getDeletedEntries = memoizeByReference(
-  (entries: ReadonlyMap<string, StoredEntry>): readonly DeletedEntry[] =>
-    [...entries.values()]
-      .filter(isDeletedEntry)
-      .sort((left, right) => right.scarf.deletedAt - left.scarf.deletedAt),
-);
+/** Applies `changes` to the list of soft-deleted entries, which has the most recently deleted first. */
+export function updateDeletedEntries(
+  deletedEntries: readonly DeletedEntry[],
+  changes: EntryChanges,
+): DeletedEntry[] {
+  return deletedEntries
+    .filter((entry) => !changes.has(entry.id))
+    .concat([...changes.values()].filter(isDeletedEntry))
+    .sort((left, right) => right.scarf.deletedAt - left.scarf.deletedAt);
+}
 
 /** An owned scarf can remain after RETENTION_MS, which the server counts from when the deletion synced. */
 export function formatRemainingRetention(deletedAt: number, time: number): string {

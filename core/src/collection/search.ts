@@ -1,6 +1,5 @@
 import { MATERIAL_LABELS } from '../scarf/labels';
 import type { Scarf, ScarfEntry } from '../scarf/schema';
-import { splitIntoBatches, yieldToEventLoop } from '../utils/batches';
 import { memoizeByReference } from '../utils/memoize';
 
 // Letters that Unicode normalisation does not decompose.
@@ -20,7 +19,6 @@ const PLAIN_FORM_BY_LETTER: Record<string, string> = {
 const SPECIAL_LETTER_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORM_BY_LETTER).join('')}]`, 'g');
 // Characters outside printable ASCII, with the spaces between them. Only they need Unicode handling.
 const NON_ASCII_RUN_PATTERN = /[^ -~][^!-~]*/g;
-const CACHE_BATCH_SIZE = 200;
 
 /** Removes case, accents and typographic variants, so that texts can be compared as people type them. */
 export function normalizeSearchText(text: string): string {
@@ -72,13 +70,4 @@ export function searchEntries(
     matches = matches.filter((entry) => getSearchableText(entry.scarf).includes(word));
   }
   return matches;
-}
-
-/** Normalises the text of `entries` in small batches, so that the first keystroke does not have to. */
-export async function warmSearchCache(entries: readonly ScarfEntry[]): Promise<void> {
-  if (entries.length <= CACHE_BATCH_SIZE) return;
-  for (const batch of splitIntoBatches(entries, CACHE_BATCH_SIZE)) {
-    await yieldToEventLoop();
-    batch.forEach((entry) => getSearchableText(entry.scarf));
-  }
 }

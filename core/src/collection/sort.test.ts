@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { insertSortedEntries, SORT_ORDERS, sortEntries } from './sort';
+import { insertSortedEntries, removeSortedEntries, SORT_ORDERS, sortEntries } from './sort';
 import { entriesArbitrary } from '../../../test/utils/queryArbitraries';
 import { createTestEntry, getDesignNames } from '../../../test/utils/testEntries';
 
@@ -39,6 +39,23 @@ it('inserts entries in the order that a full sort gives', () => {
       const merged = insertSortedEntries(sortEntries(existing, sortOrder), added, sortOrder);
 
       expect(merged).toEqual(sortEntries([...existing, ...added], sortOrder));
+    },
+  );
+
+  fc.assert(property, { seed: 1 });
+});
+
+it('removes exactly the given entries from a sorted list', () => {
+  const property = fc.property(
+    entriesArbitrary,
+    entriesArbitrary,
+    fc.constantFrom(...SORT_ORDERS),
+    (retained, removed, sortOrder) => {
+      const sortedEntries = sortEntries([...retained, ...removed], sortOrder);
+
+      expect(removeSortedEntries(sortedEntries, removed, sortOrder)).toEqual(
+        sortEntries(retained, sortOrder),
+      );
     },
   );
 

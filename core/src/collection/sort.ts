@@ -82,14 +82,31 @@ export function insertSortedEntries(
   const segments: ScarfEntry[][] = [];
   let startIndex = 0;
   for (const addedEntry of sortEntries(addedEntries, sortOrder)) {
-    const endIndex = findInsertionIndex(sortedEntries, addedEntry, SORT_RULES[sortOrder]);
+    const endIndex = findSortedIndex(sortedEntries, addedEntry, SORT_RULES[sortOrder]);
     segments.push(sortedEntries.slice(startIndex, endIndex), [addedEntry]);
     startIndex = endIndex;
   }
   return segments.flat().concat(sortedEntries.slice(startIndex));
 }
 
-function findInsertionIndex(
+/** Every one of `removedEntries` must be in `sortedEntries`. */
+export function removeSortedEntries(
+  sortedEntries: readonly ScarfEntry[],
+  removedEntries: readonly ScarfEntry[],
+  sortOrder: SortOrder,
+): ScarfEntry[] {
+  const segments: ScarfEntry[][] = [];
+  let startIndex = 0;
+  for (const removedEntry of sortEntries(removedEntries, sortOrder)) {
+    const endIndex = findSortedIndex(sortedEntries, removedEntry, SORT_RULES[sortOrder]);
+    segments.push(sortedEntries.slice(startIndex, endIndex));
+    startIndex = endIndex + 1;
+  }
+  return segments.flat().concat(sortedEntries.slice(startIndex));
+}
+
+/** Returns the index of the first entry that does not sort before `entry`. */
+function findSortedIndex(
   sortedEntries: readonly ScarfEntry[],
   entry: ScarfEntry,
   rule: SortRule,

@@ -7,18 +7,23 @@ import { storedEntrySchema, type StoredEntry } from '../scarf/schema';
 export const ENTRY_KEY_PREFIX = 'scarf:';
 
 /** Entries by scarf id; null marks a removal. */
-type EntryChanges = ReadonlyMap<string, StoredEntry | null>;
+export type EntryChanges = ReadonlyMap<string, StoredEntry | null>;
 
 /** Returns the entry to store, `entry` itself to write nothing, or null to remove it. */
 export type EntryUpdater = (entry: StoredEntry | null, id: string) => StoredEntry | null;
 
 export interface RepositoryState {
-  /** Every readable stored entry, deleted scarves included. */
+  /**
+   * Every readable stored entry, deleted scarves included. The map is updated in place, so that a
+   * write costs the same at any size; a selector must return its values, never the map itself.
+   */
   entries: ReadonlyMap<string, StoredEntry>;
   /** Ids whose stored value could not be read. Such a value is never overwritten. */
   unreadableIds: readonly string[];
   /** The difference from the previous state, for subscribers that update incrementally. */
   changes: EntryChanges;
+  /** The entries that `changes` replaced or removed. */
+  previousEntries: ReadonlyMap<string, StoredEntry>;
 }
 
 export interface ScarfRepository {
@@ -44,26 +49,35 @@ interface ParsedItems {
 }
 
 export function createScarfRepository(storage: KeyValueStorage): ScarfRepository {
+  const entryById = new Map<string, StoredEntry>();
   const store = createStore<RepositoryState>(() => ({
-    entries: new Map(),
+    entries: entryById,
     unreadableIds: [],
     changes: new Map(),
+    previousEntries: new Map(),
   }));
 
   function publishChanges(changes: EntryChanges, newUnreadableIds: readonly string[]): void {
     if (changes.size === 0 && newUnreadableIds.length === 0) return;
-    const entries = new Map(store.getState().entries);
-    changes.forEach((entry, id) => (entry ? entries.set(id, entry) : entries.delete(id)));
+    const previousEntries = new Map<string, StoredEntry>();
+    changes.forEach((entry, id) => {
+      const previousEntry = entryById.get(id);
+      if (previousEntry) previousEntries.set(id, previousEntry);
+      if (entry) entryById.set(id, entry);
+      else entryById.delete(id);
+    });
     const remainingUnreadableIds = store.getState().unreadableIds.filter((id) => !changes.has(id));
     store.setState({
-      entries,
       changes,
+      previousEntries,
       unreadableIds: [...new Set([...remainingUnreadableIds, ...newUnreadableIds])],
     });
   }
 
   async function readEntries(ids: readonly string[]): Promise<ParsedItems> {
-    return parseItems(await storage.getItems(ids.map(getEntryKey)));
+    const parsedItems: ParsedItems = { entries: new Map(), unreadableIds: [] };
+    addItems(parsedItems, await storage.getItems(ids.map(getEntryKey)));
+    return parsedItems;
   }
 
   async function publishStoredEntries(ids: readonly string[]): Promise<void> {
@@ -93,10 +107,9 @@ export function createScarfRepository(storage: KeyValueStorage): ScarfRepository
     store,
     loadEntries: () =>
       storage.runExclusive(async () => {
-        const { entries, unreadableIds } = parseItems(
-          await storage.getItemsByPrefix(ENTRY_KEY_PREFIX),
-        );
-        publishChanges(entries, unreadableIds);
+        const parsedItems: ParsedItems = { entries: new Map(), unreadableIds: [] };
+        await storage.getItemsByPrefix(ENTRY_KEY_PREFIX, (items) => addItems(parsedItems, items));
+        publishChanges(parsedItems.entries, parsedItems.unreadableIds);
       }),
     reloadEntries: (ids) => storage.runExclusive(() => publishStoredEntries(ids)),
     updateEntries: (ids, updateEntry, checkPrecondition) =>
@@ -120,8 +133,7 @@ function getEntryKey(id: string): string {
   return ENTRY_KEY_PREFIX + id;
 }
 
-function parseItems(items: readonly StorageItem[]): ParsedItems {
-  const parsedItems: ParsedItems = { entries: new Map(), unreadableIds: [] };
+function addItems(parsedItems: ParsedItems, items: readonly StorageItem[]): void {
   for (const item of items) {
     const id = item.key.slice(ENTRY_KEY_PREFIX.length);
     try {
@@ -130,5 +142,4 @@ function parseItems(items: readonly StorageItem[]): ParsedItems {
       parsedItems.unreadableIds.push(id);
     }
   }
-  return parsedItems;
 }

@@ -9,7 +9,11 @@ export interface StorageItem {
 export interface KeyValueStorage {
   /** Returns an item for each of `keys` that exists. */
   getItems(keys: readonly string[]): Promise<StorageItem[]>;
-  getItemsByPrefix(keyPrefix: string): Promise<StorageItem[]>;
+  /** Also passes each page to `onPage` as it arrives, so that it can be parsed while the next is read. */
+  getItemsByPrefix(
+    keyPrefix: string,
+    onPage?: (items: readonly StorageItem[]) => void,
+  ): Promise<StorageItem[]>;
   /** Each value is written atomically; the batch as a whole is not. */
   setItems(items: readonly { key: string; value: string }[]): Promise<void>;
   removeItems(keys: readonly string[]): Promise<void>;

@@ -1,4 +1,4 @@
-import { getSameNameNotice, getSaveNotice } from './editorNotices';
+import { getSaveNotice } from './editorNotices';
 import { openTestEditor } from '../../../test/utils/openTestEditor';
 import { createTestEntries, createTestEntry } from '../../../test/utils/testEntries';
 import { SORT_ORDERS } from '../collection/sort';
@@ -14,25 +14,35 @@ function readSaveNotice({ services, stores, getSession }) {
   );
 }
 
-describe('getSameNameNotice', () => {
+describe('sameNameNotice', () => {
   it('finds a locked scarf whose name differs only in case and accents', async () => {
     const otherEntries = [...createTestEntries(10), createTestEntry({ designName: 'Cœur d’Été' })];
-    const { changeValues, getSession, getEntries } = await openTestEditor({ otherEntries });
+    const { changeValues, editor } = await openTestEditor({ otherEntries });
 
     changeValues({ designName: "coeur d'ete " });
 
-    expect(getSameNameNotice(getSession(), getEntries())).toBe(
+    expect(editor.getState().sameNameNotice).toBe(
       '“Cœur d’Été” is already in your collection. You can still save this one.',
     );
   });
 
-  it('returns null while a saved scarf keeps its name', async () => {
-    const { getSession, getEntries } = await openTestEditor({
+  it('becomes null when the name no longer matches', async () => {
+    const otherEntries = [createTestEntry({ designName: 'Rose' })];
+    const { changeValues, editor } = await openTestEditor({ otherEntries });
+    changeValues({ designName: 'Rose' });
+
+    changeValues({ designName: 'Rosette' });
+
+    expect(editor.getState().sameNameNotice).toBeNull();
+  });
+
+  it('is null while a saved scarf keeps its name', async () => {
+    const { editor } = await openTestEditor({
       entry: createTestEntry({ designName: 'Rose' }),
       otherEntries: [createTestEntry({ designName: 'Rose' })],
     });
 
-    expect(getSameNameNotice(getSession(), getEntries())).toBeNull();
+    expect(editor.getState().sameNameNotice).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { getSameNameNotice } from './editorNotices';
 import {
   getRemainingPhotoCount,
   hasUnsavedChanges,
@@ -28,6 +29,8 @@ export interface EditorState {
   /** The number of photos in the running import, finished ones included. */
   importCount: number;
   photoFailures: readonly PhotoFailure[];
+  /** Updated only when the design name changes, because it takes a scan of the collection. */
+  sameNameNotice: string | null;
   setValues: (values: ScarfFormValues) => void;
   addPhotos: (images: readonly SourceImage[]) => Promise<void>;
   pickPhotos: (pickImages: (maxCount: number) => Promise<SourceImage[]>) => Promise<void>;
@@ -43,7 +46,7 @@ export interface EditorState {
 export function createEditorStore(
   initialSession: EditorSession,
   services: Pick<CoreServices, 'photoFiles' | 'createId'> & { photoEncoder: PhotoEncoder },
-  { repository, collection }: Pick<Stores, 'repository' | 'collection'>,
+  { repository, collection, query }: Pick<Stores, 'repository' | 'collection' | 'query'>,
 ): StoreApi<EditorState> {
   const { photoFiles, photoEncoder, createId } = services;
   // An image is decoded at full size, so only one is imported at a time.
@@ -54,6 +57,15 @@ export function createEditorStore(
 
     function updateSession(changes: Partial<EditorSession>): void {
       setState({ session: { ...getSession(), ...changes } });
+    }
+
+    function setValues(values: ScarfFormValues): void {
+      const previousValues = getSession().values;
+      if (shallow(values, previousValues)) return;
+      // react-hook-form mutates the object that it reports.
+      updateSession({ values: { ...values } });
+      if (values.designName === previousValues.designName) return;
+      setState({ sameNameNotice: getSameNameNotice(getSession(), query.getState().sortedEntries) });
     }
 
     async function importPendingPhoto(pendingPhoto: PendingPhoto): Promise<void> {
@@ -130,10 +142,8 @@ export function createEditorStore(
       isPicking: false,
       importCount: initialSession.pendingPhotos.length,
       photoFailures: [],
-      setValues(values) {
-        // react-hook-form mutates the object that it reports.
-        if (!shallow(values, getSession().values)) updateSession({ values: { ...values } });
-      },
+      sameNameNotice: getSameNameNotice(initialSession, query.getState().sortedEntries),
+      setValues,
       addPhotos,
       resumeImport,
       saveEdit,

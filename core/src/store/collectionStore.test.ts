@@ -93,6 +93,31 @@ it('shows a restored scarf again', async () => {
   expect(getDesignNames(stores.query.getState().visibleEntries)).toEqual(['Restored']);
 });
 
+describe('deletedEntries', () => {
+  it('lists the most recently deleted scarf first', async () => {
+    const entry = createTestEntry({ designName: 'Later' });
+    const { stores } = await loadTestStores({
+      entries: [createTestEntry({ designName: 'Earlier', deletedAt: 1 }), entry],
+    });
+
+    await stores.collection.getState().deleteScarves([entry.id]);
+
+    expect(getDesignNames(stores.collection.getState().deletedEntries)).toEqual([
+      'Later',
+      'Earlier',
+    ]);
+  });
+
+  it('omits a restored scarf', async () => {
+    const entry = createTestEntry({ deletedAt: 1 });
+    const { stores } = await loadTestStores({ entries: [entry] });
+
+    await stores.collection.getState().restoreScarves([entry.id]);
+
+    expect(stores.collection.getState().deletedEntries).toEqual([]);
+  });
+});
+
 describe('purgeExpiredGuestScarves', () => {
   async function countStoredAfterPurge(scarfOverrides) {
     const { stores, services } = await loadTestStores({

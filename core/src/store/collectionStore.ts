@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isExpiredGuestEntry } from '../collection/recentlyDeleted';
+import {
+  isExpiredGuestEntry,
+  updateDeletedEntries,
+  type DeletedEntry,
+} from '../collection/recentlyDeleted';
 import { deleteUnreferencedFiles } from '../db/photoFileCleanup';
 import type { RepositoryState, ScarfRepository } from '../db/repository';
 import { applyScarfEdit, changeScarf, createEntry, type ScarfEdit } from '../scarf/changes';
@@ -13,6 +17,8 @@ import type { CoreServices } from '../services';
 
 /** Every action resolves only once its change is stored, and rejects when storage fails. */
 export interface CollectionState extends RepositoryState {
+  /** The soft-deleted entries, most recently deleted first. */
+  deletedEntries: readonly DeletedEntry[];
   /** Returns the scarf's id, which differs from `edit.scarfId` when the scarf was purged during the edit. */
   saveScarf: (edit: ScarfEdit) => Promise<string>;
   deleteScarves: (ids: readonly string[]) => Promise<void>;
@@ -98,6 +104,7 @@ export function createCollectionStore({
 
   const store = createStore<CollectionState>(() => ({
     ...repository.store.getState(),
+    deletedEntries: [],
     saveScarf,
     deleteScarves: (ids) =>
       changeScarves(ids, (scarf) => ({ deletedAt: scarf.deletedAt ?? getTime() })),
@@ -109,6 +116,11 @@ export function createCollectionStore({
     purgeExpiredGuestScarves,
     getChangeContext,
   }));
-  repository.store.subscribe((state) => store.setState(state));
+  repository.store.subscribe((state) =>
+    store.setState({
+      ...state,
+      deletedEntries: updateDeletedEntries(store.getState().deletedEntries, state.changes),
+    }),
+  );
   return store;
 }

@@ -8,6 +8,7 @@ import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createSignInStore, type SignInState } from './signInStore';
 import { createSyncStore, type SyncState } from './syncStore';
 import { ACCOUNT_KEY, createAccountStorage, getOwnerId } from '../account/accountStorage';
+import { precomputeSearchText } from '../collection/precomputeSearchText';
 import { createScarfRepository, ENTRY_KEY_PREFIX, type ScarfRepository } from '../db/repository';
 import type { CoreServices } from '../services';
 import { scheduleSync } from '../sync/schedule';
@@ -86,6 +87,7 @@ export function createStores(services: CoreServices): Stores {
       void recheckPurchase();
       const stopFunctions = [
         scheduleSync({ account, sync, repository, appEvents }),
+        precomputeSearchText(query),
         appEvents.subscribeToResume(() => void recheckPurchase()),
         entitlement.getState().cancelTimers,
       ];

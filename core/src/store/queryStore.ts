@@ -8,7 +8,7 @@ import {
   type CollectionQuery,
   type QueryResult,
 } from '../collection/query';
-import { insertSortedEntries, sortEntries } from '../collection/sort';
+import { insertSortedEntries, removeSortedEntries, sortEntries } from '../collection/sort';
 import type { ScarfRepository } from '../db/repository';
 import { isActiveEntry, type ScarfEntry } from '../scarf/schema';
 
@@ -17,6 +17,8 @@ export interface QueryState extends CollectionQuery, QueryResult {
   sortedEntries: readonly ScarfEntry[];
   /** The scarves that may be opened, whatever the search and filters. */
   unlockedEntries: readonly ScarfEntry[];
+  /** Returns the non-deleted scarf with this id, even a locked one. */
+  findEntry: (scarfId: string) => ScarfEntry | null;
   updateQuery: (changes: Partial<CollectionQuery>) => void;
 }
 
@@ -36,8 +38,14 @@ export function createQueryStore({
     unlockedEntries: [],
     visibleEntries: [],
     lockedCount: 0,
+    findEntry,
     updateQuery,
   }));
+
+  function findEntry(scarfId: string): ScarfEntry | null {
+    const entry = repository.store.getState().entries.get(scarfId);
+    return isActiveEntry(entry) ? entry : null;
+  }
 
   function publishResult(changes: Partial<QueryState>): void {
     const state = { ...store.getState(), ...changes };
@@ -59,9 +67,10 @@ export function createQueryStore({
     });
   }
 
-  repository.store.subscribe(({ changes }) => {
+  repository.store.subscribe(({ changes, previousEntries }) => {
     const { sortedEntries, sortOrder } = store.getState();
-    const unchangedEntries = sortedEntries.filter((entry) => !changes.has(entry.id));
+    const outdatedEntries = [...previousEntries.values()].filter(isActiveEntry);
+    const unchangedEntries = removeSortedEntries(sortedEntries, outdatedEntries, sortOrder);
     const changedEntries = [...changes.values()].filter(isActiveEntry);
     publishResult({
       sortedEntries: insertSortedEntries(unchangedEntries, changedEntries, sortOrder),
@@ -75,12 +84,10 @@ export function createQueryStore({
 
 /** Returns the scarf for Detail or the editor, or null when it is locked, deleted or unknown. */
 export function selectUnlockedEntry(state: QueryState, scarfId: string): ScarfEntry | null {
-  return state.unlockedEntries.find((entry) => entry.id === scarfId) ?? null;
+  const entry = state.findEntry(scarfId);
+  return entry && state.unlockedEntries.includes(entry) ? entry : null;
 }
 
 export function selectIsScarfLocked(state: QueryState, scarfId: string): boolean {
-  return (
-    selectUnlockedEntry(state, scarfId) === null &&
-    state.sortedEntries.some((entry) => entry.id === scarfId)
-  );
+  return state.findEntry(scarfId) !== null && selectUnlockedEntry(state, scarfId) === null;
 }

@@ -40,10 +40,10 @@ function syncAfterLocalChanges(
   requestSync: () => void,
 ): () => void {
   const timer = createTimer(requestSync);
-  const unsubscribe = repository.store.subscribe(({ changes }, previousState) => {
+  const unsubscribe = repository.store.subscribe(({ changes, previousEntries }) => {
     if (timer.isPending() || account.getState().session === null) return;
     const hasLocalChange = [...changes.values()].some(
-      (entry) => entry !== null && hasNewRevision(entry, previousState.entries.get(entry.id)),
+      (entry) => entry !== null && hasNewRevision(entry, previousEntries.get(entry.id)),
     );
     if (hasLocalChange) timer.start(LOCAL_CHANGE_DELAY_MS);
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { getDeletedEntries } from '@silkfold/core/collection/recentlyDeleted';
 import { RECENTLY_DELETED_TITLE } from '@silkfold/core/content/collection';
 import { APPEARANCE_OPTIONS, SETTING_LABELS } from '@silkfold/core/content/settings';
 import { formatNumber } from '@silkfold/core/scarf/labels';
@@ -34,7 +33,7 @@ export function SettingsScreen(): ReactNode {
   const { locale } = useServices().region;
   const { settings, updateSettings } = useSettingsStore((state) => state);
   const isPremium = useEntitlementStore((state) => state.isPremium);
-  const deletedCount = useCollectionStore((state) => getDeletedEntries(state.entries).length);
+  const deletedCount = useCollectionStore((state) => state.deletedEntries.length);
   const showToast = useToastStore((state) => state.showToast);
   const openExport = useOpenExport();
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);

@@ -15,15 +15,15 @@ interface ScarfSequence {
  * Steps through the current results under `basePath`, also with the arrow keys.
  * A step replaces the history entry, so Back leaves the sequence.
  */
-export function useScarfSequence(scarfId: string, basePath: string): ScarfSequence {
+export function useScarfSequence(entry: ScarfEntry, basePath: string): ScarfSequence {
   const navigate = useNavigate();
   const location = useLocation();
   const appendQuery = useQueryPath();
   // An edit can take an open scarf out of the results.
   const entries = useQueryStore(({ visibleEntries, unlockedEntries }) =>
-    visibleEntries.some((entry) => entry.id === scarfId) ? visibleEntries : unlockedEntries,
+    visibleEntries.includes(entry) ? visibleEntries : unlockedEntries,
   );
-  const index = entries.findIndex((entry) => entry.id === scarfId);
+  const index = entries.indexOf(entry);
 
   function moveBy(offset: number): void {
     const target = entries[index + offset];

@@ -1,4 +1,5 @@
-import type { KeyValueStorage } from '@silkfold/core/db/storage';
+import { readInPages } from '@silkfold/core/db/readInPages';
+import type { KeyValueStorage, StorageItem } from '@silkfold/core/db/storage';
 import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
 export interface SharedStorage extends KeyValueStorage {
@@ -19,14 +20,11 @@ export function createIndexedDbStorage(databaseName: string): SharedStorage {
         return value === undefined ? [] : [{ key, value }];
       });
     },
-    getItemsByPrefix: (keyPrefix) =>
+    getItemsByPrefix: (keyPrefix, onPage) =>
       store('readonly', async (objectStore) => {
         const range = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
-        const [keys, values] = await Promise.all([
-          promisifyRequest(objectStore.getAllKeys(range)),
-          promisifyRequest<string[]>(objectStore.getAll(range)),
-        ]);
-        return keys.map((key, index) => ({ key: String(key), value: values[index] ?? null }));
+        const keys = await promisifyRequest(objectStore.getAllKeys(range));
+        return readInPages(keys, (pageKeys) => readConsecutiveItems(objectStore, pageKeys), onPage);
       }),
     async setItems(items) {
       await setMany(
@@ -46,4 +44,13 @@ export function createIndexedDbStorage(databaseName: string): SharedStorage {
       return () => channel.removeEventListener('message', handleMessage);
     },
   };
+}
+
+async function readConsecutiveItems(
+  objectStore: IDBObjectStore,
+  keys: readonly IDBValidKey[],
+): Promise<StorageItem[]> {
+  const range = IDBKeyRange.bound(keys[0], keys.at(-1));
+  const values = await promisifyRequest<string[]>(objectStore.getAll(range));
+  return keys.map((key, index) => ({ key: String(key), value: values[index] ?? null }));
 }

@@ -1,4 +1,3 @@
-import { getSameNameNotice } from '@silkfold/core/editor/editorNotices';
 import { FORM_LABELS, FORM_OPTIONS } from '@silkfold/core/scarf/formText';
 import type { ScarfFormValues } from '@silkfold/core/scarf/formValues';
 import type { ReactNode } from 'react';
@@ -10,13 +9,11 @@ import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useQueryStore } from '../../../hooks/useStores';
 import { useEditorStore } from '../EditorContext';
 
 export function NameCard(): ReactNode {
   const { field: status } = useController<ScarfFormValues, 'status'>({ name: 'status' });
-  const entries = useQueryStore((state) => state.sortedEntries);
-  const sameNameNotice = useEditorStore((state) => getSameNameNotice(state.session, entries));
+  const sameNameNotice = useEditorStore((state) => state.sameNameNotice);
   return (
     <Card>
       <FormTextField name="designName" nextName="designer" autoCapitalize="words" />

@@ -30,7 +30,7 @@ export function DetailPage(): ReactElement {
 
 function ScarfDetail({ entry }: { entry: ScarfEntry }): ReactElement {
   const appendQuery = useQueryPath();
-  const { entries, index, moveBy } = useScarfSequence(entry.id, '/scarves');
+  const { entries, index, moveBy } = useScarfSequence(entry, '/scarves');
   const stepProps = { noun: 'scarf', index, count: entries.length, onStep: moveBy };
 
   return (

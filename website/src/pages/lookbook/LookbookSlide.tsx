@@ -25,7 +25,7 @@ export function LookbookSlide({ entry }: { entry: ScarfEntry }): ReactElement {
   const navigate = useNavigate();
   const appendQuery = useQueryPath();
   const lockedCount = useQueryStore((state) => state.lockedCount);
-  const { entries, index, moveBy } = useScarfSequence(id, '/lookbook');
+  const { entries, index, moveBy } = useScarfSequence(entry, '/lookbook');
   const swipeHandlers = useSwipe(moveBy);
   const photo = getCoverPhoto(entry);
   const attribution = formatByline(entry.scarf);
