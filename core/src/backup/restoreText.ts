@@ -50,7 +50,7 @@ export function describeRestoreTask(task: RunningTask<RestoreTaskName>): string 
   return formatProgress(task.name === 'verify' ? 'Checking' : 'Restoring', task);
 }
 
-export function getBackupFacts(
+export function getBackupFields(
   { backup, newScarfCount }: VerifiedStep,
   locale: string,
 ): DisplayField[] {

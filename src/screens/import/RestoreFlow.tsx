@@ -3,7 +3,7 @@ import type { RestoreState, VerifiedStep } from '@silkfold/core/backup/restoreSt
 import {
   describeRestoreTask,
   getBackupErrorText,
-  getBackupFacts,
+  getBackupFields,
   getRestoreResultText,
   INTERRUPTION_TEXT,
 } from '@silkfold/core/backup/restoreText';
@@ -95,7 +95,7 @@ function BackupSummary({ step, taskFooter, onRestore }: BackupSummaryProps): Rea
     <ScreenContent footer={taskFooter ?? actions}>
       <IconCard icon="archive-outline" title={fileName} text="Checked and complete" />
       <Card>
-        <FactGrid fields={getBackupFacts(step, locale)} />
+        <FactGrid fields={getBackupFields(step, locale)} />
       </Card>
       <FreeLimitNotice existingScarfCount={existingScarfCount} newScarfCount={newScarfCount} />
       <View style={styles.features}>

@@ -89,17 +89,17 @@ export function detectDateOrder(
     }
   }
 
-  const provenOrders = new Set<DateOrder>();
+  const detectedOrders = new Set<DateOrder>();
   let ambiguousDate: string | null = null;
   for (const value of values) {
     const [, first, second] = DAY_AND_MONTH_PATTERN.exec(value)?.map(Number) ?? [];
     if (!first || !second || first === second || Math.min(first, second) > 12) continue;
-    if (first > 12) provenOrders.add('day-first');
-    else if (second > 12) provenOrders.add('month-first');
+    if (first > 12) detectedOrders.add('day-first');
+    else if (second > 12) detectedOrders.add('month-first');
     else ambiguousDate ??= parseDateCell(value, { dateOrder: 'day-first', maxYear }) && value;
   }
-  const [dateOrder] = provenOrders;
-  return dateOrder && provenOrders.size === 1
+  const [dateOrder] = detectedOrders;
+  return dateOrder && detectedOrders.size === 1
     ? { dateOrder, ambiguousDate: null }
     : { dateOrder: null, ambiguousDate };
 }

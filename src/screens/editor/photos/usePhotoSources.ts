@@ -26,22 +26,22 @@ export function usePhotoSources(): PhotoSources {
     camera: 'allowed',
     library: 'allowed',
   });
-  const isDenialShown = hasDenial(permissions);
+  const isDenialVisible = hasDenial(permissions);
 
   useEffect(() => {
-    if (!isDenialShown) return;
+    if (!isDenialVisible) return;
     return appEvents.subscribeToResume(
       () => void photoPermissions.getStates().then(setPermissions),
     );
-  }, [isDenialShown, appEvents, photoPermissions]);
+  }, [isDenialVisible, appEvents, photoPermissions]);
 
   async function chooseSource(): Promise<void> {
     const states = await photoPermissions.getStates();
     setPermissions(states);
     if (!hasDenial(states)) setOverlay('sources');
     // Once the denial has been explained, Add photo leads straight to the other source.
-    else if (isDenialShown && states.library === 'allowed') await openLibrary();
-    else if (isDenialShown && states.camera === 'allowed') await openCamera();
+    else if (isDenialVisible && states.library === 'allowed') await openLibrary();
+    else if (isDenialVisible && states.camera === 'allowed') await openCamera();
   }
 
   async function openCamera(): Promise<void> {

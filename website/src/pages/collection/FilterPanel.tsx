@@ -37,7 +37,7 @@ function FilterGroup({ field, options }: FilterGroupProps): ReactElement | null 
   const [isExpanded, setIsExpanded] = useState(false);
   const isSelected = (option: FilterOption): boolean => filters[field].includes(option.value);
   const usedOptions = options.filter((option) => option.count > 0 || isSelected(option));
-  const shownOptions = usedOptions.filter(
+  const visibleOptions = usedOptions.filter(
     (option, index) => isExpanded || index < COLLAPSED_OPTION_COUNT || isSelected(option),
   );
   if (usedOptions.length === 0) return null;
@@ -45,7 +45,7 @@ function FilterGroup({ field, options }: FilterGroupProps): ReactElement | null 
   return (
     <fieldset className={styles.group}>
       <legend className="overline">{FILTER_FIELD_LABELS[field]}</legend>
-      {shownOptions.map((option) => (
+      {visibleOptions.map((option) => (
         <Checkbox
           key={option.value}
           className={styles.option}

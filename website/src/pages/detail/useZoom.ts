@@ -29,13 +29,13 @@ export function useZoom(): Zoom {
   ): void {
     const image = viewportRef.current?.firstElementChild;
     if (!image) return;
-    const before = image.getBoundingClientRect();
+    const previousRect = image.getBoundingClientRect();
     flushSync(() => setScale(Math.min(MAX_SCALE, Math.max(1, newScale))));
-    const after = image.getBoundingClientRect();
-    const ratio = after.width / before.width;
+    const scaledRect = image.getBoundingClientRect();
+    const ratio = scaledRect.width / previousRect.width;
     viewportRef.current?.scrollBy(
-      after.left + (clientX - before.left) * ratio - clientX,
-      after.top + (clientY - before.top) * ratio - clientY,
+      scaledRect.left + (clientX - previousRect.left) * ratio - clientX,
+      scaledRect.top + (clientY - previousRect.top) * ratio - clientY,
     );
   }
 

@@ -25,14 +25,14 @@ export function BreakdownCard({
   const { rows, maxCount, notRecordedCount } = breakdown;
   const { title, noun, emptyHint } = BREAKDOWN_TEXT[name];
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownRows = isExpanded ? rows : rows.slice(0, LEADING_ROW_COUNT);
+  const visibleRows = isExpanded ? rows : rows.slice(0, LEADING_ROW_COUNT);
   const otherRows = rows.slice(LEADING_ROW_COUNT);
 
   return (
     <Card title={title}>
       {rows.length === 0 && <p className={styles.hint}>{emptyHint}</p>}
       <div className={styles.rows}>
-        {shownRows.map(({ label, count, filters }) => (
+        {visibleRows.map(({ label, count, filters }) => (
           <Link key={label} to={getCollectionPath({ filters })} className={styles.row}>
             <span title={label} className="truncate">
               {label}
