@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SCARF_STATUSES } from '@silkfold/core/scarf/fields';
 import { STATUS_LABELS } from '@silkfold/core/scarf/labels';
 import { SPACING } from '@silkfold/core/theme/tokens';
@@ -37,7 +38,7 @@ export function SelectionActions({ selection }: { selection: Selection }): React
   return (
     <FixedBar role="toolbar" style={styles.toolbar}>
       <Button
-        label="Change status"
+        label={ACTION_LABELS.changeStatus}
         icon="pricetag-outline"
         isCompact
         isBusy={pendingAction === 'set-status'}
@@ -56,7 +57,11 @@ export function SelectionActions({ selection }: { selection: Selection }): React
         style={styles.button}
         onPress={() => setOpenSheet('delete')}
       />
-      <Sheet title="Change status" isOpen={openSheet === 'set-status'} onClose={closeSheet}>
+      <Sheet
+        title={ACTION_LABELS.changeStatus}
+        isOpen={openSheet === 'set-status'}
+        onClose={closeSheet}
+      >
         <View role="radiogroup">
           {SCARF_STATUSES.map((status) => (
             <OptionRow

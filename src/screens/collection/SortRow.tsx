@@ -1,4 +1,5 @@
 import { SORT_ORDER_LABELS, SORT_ORDERS, type SortOrder } from '@silkfold/core/collection/sort';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { formatResultCount } from '@silkfold/core/content/collection';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
@@ -34,7 +35,11 @@ export function SortRow(): ReactNode {
         <Icon name="swap-vertical" size={15} />
         <Text variant="label">{SORT_ORDER_LABELS[sortOrder]}</Text>
       </Touchable>
-      <Sheet title="Sort by" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        title={ACTION_LABELS.sortScarves}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <View role="radiogroup">
           {SORT_ORDERS.map((order) => (
             <OptionRow

@@ -4,7 +4,10 @@ import {
   toggleFilterValue,
   type FilterField,
 } from '@silkfold/core/collection/filters';
-import { formatFilterButtonLabel } from '@silkfold/core/content/collection';
+import {
+  formatFilterButtonLabel,
+  formatRemoveFilterLabel,
+} from '@silkfold/core/content/collection';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -50,7 +53,7 @@ export function FilterChipRow(): ReactNode {
           <Chip
             key={`${field}:${value}`}
             label={label}
-            aria-label={`Remove filter ${label}`}
+            aria-label={formatRemoveFilterLabel(label)}
             isSelected
             trailingIcon="close"
             style={styles.activeChip}
