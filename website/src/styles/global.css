@@ -1,9 +1,4 @@
-@import '@fontsource/fraunces/400.css';
-@import '@fontsource/fraunces/400-italic.css';
-@import '@fontsource/fraunces/500.css';
-@import '@fontsource/inter/400.css';
-@import '@fontsource/inter/500.css';
-@import '@fontsource/inter/600.css';
+@import './fonts.css';
 
 /* Shared components are in a layer, so a page's class overrides them in any chunk order. */
 @layer shared.base {
