@@ -52,6 +52,10 @@
 }
 
 @media (width < 1000px) {
+  .logo {
+    flex: none;
+  }
+
   .actions {
     gap: var(--space-sm);
     margin-left: var(--space-md);
@@ -82,7 +86,7 @@
   }
 
   .navigation {
-    order: 1;
+    order: 2;
     flex-grow: 0;
     gap: var(--space-lg);
   }
@@ -94,12 +98,50 @@
   }
 
   .syncPill {
-    order: 2;
+    order: 3;
     flex: 1 1 0;
     max-width: fit-content;
   }
+}
 
+@media (width < 560px) {
+  .navigation {
+    gap: clamp(var(--space-md), 3.4vw, var(--space-lg));
+    margin-right: var(--space-sm);
+  }
+
+  /* Its text needs a row. The navigation stays last, so that its underline meets the border. */
   .syncPill[data-tone='offline'] {
+    order: 1;
+    flex-basis: 100%;
+    max-width: none;
+  }
+
+  .syncPill[data-tone='offline'] > * {
+    justify-content: center;
+  }
+}
+
+/* Only icons fit. A zero width keeps their labels available to screen readers. */
+@media (width < 22.5rem) {
+  .addButton {
+    gap: 0;
+    padding-inline: var(--space-md);
+  }
+
+  .actions {
     flex-basis: auto;
+  }
+
+  .syncPill:not([data-tone='offline']) > * {
+    gap: 0;
+    padding-inline: 14px;
+  }
+
+  .addButton > :last-child,
+  .syncPill:not([data-tone='offline']) :global(.truncate) {
+    width: 0;
+    overflow: hidden;
+    white-space: nowrap;
   }
 }

@@ -16,7 +16,7 @@
   position: absolute;
   z-index: 1;
   top: var(--space-md);
-  left: var(--space-lg);
+  left: var(--page-gutter);
 }
 
 .skipButton:not(:focus) {
