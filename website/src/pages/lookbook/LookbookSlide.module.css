@@ -49,7 +49,7 @@
 .text {
   width: min(34rem, 100%);
   max-height: 100%;
-  padding-block: var(--space-xs);
+  padding-block: var(--space-xs) var(--space-xxl);
   overflow-y: auto;
   border-radius: var(--radius-photo);
   outline-offset: 8px;
@@ -57,6 +57,11 @@
   scrollbar-color: var(--color-border) transparent;
   scrollbar-width: thin;
   touch-action: inherit;
+}
+
+/* Fades text that continues below. The mask would also clip the focus outline. */
+.text:not(:focus-visible) {
+  mask-image: linear-gradient(to top, transparent, black var(--space-xxl));
 }
 
 .text > * + * {
