@@ -1,4 +1,4 @@
-import { RADII, SHADOWS, SIZES } from '@silkfold/core/theme/tokens';
+import { RADII, SHADOWS, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string>({
             {option.icon ? (
               <Icon name={option.icon} size={19} color={color} />
             ) : (
-              <Text variant="chip" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="chip" color={color}>
                 {option.label}
               </Text>
             )}
@@ -68,6 +68,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyleHook((colors, colorScheme) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: TRACK_PADDING,
     borderRadius: RADII.input,
     backgroundColor: colors.muted,
@@ -79,7 +80,7 @@ const useStyles = createStyleHook((colors, colorScheme) => ({
     minHeight: SIZES.touchTarget - 2 * TRACK_PADDING,
     borderRadius: RADII.input - TRACK_PADDING,
   },
-  textSegment: { flex: 1 },
+  textSegment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   selected: {
     backgroundColor: colors.surface,
     // A shadow does not show on a dark track.

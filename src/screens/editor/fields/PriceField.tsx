@@ -33,7 +33,7 @@ export function PriceField(): ReactNode {
           error={null}
           accessibilityHint={error}
           containerStyle={layoutStyles.fill}
-          style={error !== undefined && inputStyles.invalid}
+          style={[styles.price, error !== undefined && inputStyles.invalid]}
         />
         <Field label={FORM_LABELS.currency}>
           <Touchable
@@ -59,6 +59,8 @@ export function PriceField(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  // With large text the currency is the taller of the two.
+  price: { flexGrow: 1 },
   currency: {
     flexDirection: 'row',
     alignItems: 'center',

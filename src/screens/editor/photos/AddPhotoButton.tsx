@@ -44,5 +44,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.primary,
   },
   wide: { minHeight: 96 },
-  square: { aspectRatio: 1 },
+  square: { aspectRatio: 1, paddingHorizontal: SPACING.xs },
 }));

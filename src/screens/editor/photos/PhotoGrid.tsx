@@ -1,13 +1,13 @@
 import { getRemainingPhotoCount } from '@silkfold/core/editor/editorSession';
 import { DURATIONS_MS } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
 
 import { AddPhotoButton } from './AddPhotoButton';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { PendingPhotoTile, PhotoTile } from './PhotoTile';
 import { useServices } from '../../../context/AppContext';
+import { useScaledWindowSize } from '../../../hooks/useScaledWindowSize';
 import { MAX_CONTENT_WIDTH } from '../../../theme/layout';
 import { useEditorStore } from '../EditorContext';
 
@@ -22,7 +22,7 @@ function getColumnCount(windowWidth: number): number {
 
 export function PhotoGrid({ onAddPhoto }: { onAddPhoto: () => void }): ReactNode {
   const { playHaptic } = useServices();
-  const { width } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const photos = useEditorStore((state) => state.session.photos);
   const pendingPhotos = useEditorStore((state) => state.session.pendingPhotos);
   const canAddPhoto = useEditorStore((state) => getRemainingPhotoCount(state.session) > 0);
