@@ -12,9 +12,11 @@ import { useServices } from '../context/AppContext';
 import { useTheme } from '../context/ThemeContext';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useAccountStore, useSyncStore } from '../hooks/useStores';
-import { MAX_FONT_SCALE } from '../theme/typography';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
-const MIN_SLOT_WIDTH = 110;
+// The window widths that fit the pill beside the title, at the default text size.
+const MIN_WIDTH = 280;
+const MIN_OFFLINE_WIDTH = 500;
 const NARROW_WINDOW_WIDTH = 340;
 
 const APPEARANCE_BY_TONE: Record<
@@ -46,10 +48,10 @@ export function SyncPill(): ReactNode {
   useOutcomeAnnouncement(status);
 
   // Other texts wrap inside the pill, so that a sync never moves the collection up or down.
-  const slotStyle = status.tone === 'offline' ? styles.ownRow : styles.besideTitle;
-  const minWidth = MIN_SLOT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const minWidth = status.tone === 'offline' ? MIN_OFFLINE_WIDTH : MIN_WIDTH;
+  const isBesideTitle = width >= minWidth * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   return (
-    <View style={[styles.slot, slotStyle, { minWidth }]}>
+    <View style={[styles.slot, isBesideTitle ? styles.besideTitle : styles.ownRow]}>
       <Touchable
         aria-label={status.text}
         accessibilityHint="Opens Account"

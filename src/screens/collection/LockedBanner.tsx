@@ -45,7 +45,10 @@ const useStyles = createStyleHook((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'center',
     gap: SPACING.md,
+    width: '100%',
+    maxWidth: 440,
     paddingHorizontal: 14,
     paddingVertical: 18,
     borderRadius: RADII.card,

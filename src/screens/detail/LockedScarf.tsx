@@ -8,10 +8,11 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CenteredContent } from '../../components/CenteredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
 import { Icon } from '../../components/Icon';
-import { Screen, ScreenContent } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQueryStore } from '../../hooks/useStores';
@@ -50,13 +51,13 @@ export function LockedScarf({
   return (
     <Screen>
       <StackHeader />
-      <ScreenContent footer={footer}>
+      <CenteredContent footer={footer}>
         <EmptyState
           icon="lock-closed-outline"
           illustration={actionLabel && <ConfirmationBadge label={actionLabel} />}
           {...LOCKED_SCARF_TEXT}
         />
-      </ScreenContent>
+      </CenteredContent>
     </Screen>
   );
 }
