@@ -46,7 +46,7 @@ export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): 
           isBusy={addition.isBusy}
           onPress={addition.run}
         />
-        <Text variant="small" color="textSecondary" align="center">
+        <Text variant="small" color="textSecondary" align="center" style={styles.caption}>
           {text.addDescription}
         </Text>
         <Button
@@ -77,4 +77,7 @@ export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): 
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.xl, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { padding: SPACING.xl, paddingBottom: SPACING.md },
+  caption: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+});
