@@ -1,3 +1,4 @@
+import { SYNC_FAILURE_TEXT } from '@silkfold/core/sync/syncText';
 import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 
@@ -16,7 +17,11 @@ export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode 
       icon={cloudOfflineOutline}
       titleTag="h1"
       title="We couldn’t fetch your collection"
-      message="It is safe in your account. Check your connection and try again."
+      message={
+        failure === 'storage-failed' || failure === 'update-required'
+          ? SYNC_FAILURE_TEXT[failure]
+          : 'It is safe in your account. Check your connection and try again.'
+      }
     >
       <Button isBusy={isSyncingRecords} onClick={() => void syncNow()}>
         Retry
