@@ -31,6 +31,11 @@
   margin-top: clamp(2px, 0.8vw, 10px);
 }
 
+.emptyNotices:not(:empty) {
+  width: min(100% - 2 * var(--page-gutter), 36rem);
+  margin: var(--space-xxl) auto 0;
+}
+
 .activeFilters {
   display: flex;
   flex-wrap: wrap;

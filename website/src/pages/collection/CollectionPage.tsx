@@ -1,5 +1,4 @@
 import { EMPTY_FILTERS } from '@silkfold/core/collection/filters';
-import { warmSearchCache } from '@silkfold/core/collection/search';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import {
   EMPTY_COLLECTION_TITLE,
@@ -8,7 +7,7 @@ import {
   PREMIUM_ENDED_TEXT,
 } from '@silkfold/core/content/collection';
 import { add, searchOutline } from 'ionicons/icons';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ActiveFilters } from './ActiveFilters';
 import styles from './CollectionPage.module.css';
@@ -26,12 +25,7 @@ import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { Notice } from '../../components/Notice';
 import { DocumentTitle } from '../../components/Page';
 import { ScarfFan } from '../../components/ScarfFan';
-import {
-  useCollectionStore,
-  useEntitlementStore,
-  useQueryStore,
-  useStores,
-} from '../../hooks/useStores';
+import { useCollectionStore, useEntitlementStore, useQueryStore } from '../../hooks/useStores';
 
 export function CollectionPage(): ReactElement {
   const isEmpty = useQueryStore((state) => state.sortedEntries.length === 0);
@@ -44,14 +38,11 @@ export function CollectionPage(): ReactElement {
 }
 
 function CollectionBrowser(): ReactElement {
-  const { query } = useStores();
   const { view } = useCollectionUrl();
   const visibleEntries = useQueryStore((state) => state.visibleEntries);
   const lockedCount = useQueryStore((state) => state.lockedCount);
   const selection = useSelection(visibleEntries);
   const EntryList = view === 'table' ? Table : Gallery;
-
-  useEffect(() => void warmSearchCache(query.getState().sortedEntries), [query]);
 
   return (
     <div className={styles.page}>
@@ -107,6 +98,9 @@ function NoResults({ lockedCount }: { lockedCount: number }): ReactElement {
 function EmptyCollection(): ReactElement {
   return (
     <FirstSyncGate>
+      <div className={styles.emptyNotices}>
+        <CollectionNotices />
+      </div>
       <EmptyState
         illustration={<ScarfFan variant="welcome" />}
         titleTag="h1"
