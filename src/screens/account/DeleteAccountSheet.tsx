@@ -25,15 +25,17 @@ export function DeleteAccountSheet({ email, isOpen, onClose }: DeleteAccountShee
   const retryPhotos = useSyncStore((state) => state.retryPhotos);
   const isSyncingRecords = useSyncStore((state) => state.isSyncingRecords);
   const showToast = useToastStore((state) => state.showToast);
-  const deletion = useAccountAction(async () => {
-    await deleteAccount();
-    showToast({ message: 'Account deleted. Your scarves are still on this device.' });
-  });
+  const deletion = useAccountAction();
 
   // This device is about to hold the only copy, so it first fetches what it lacks.
   useEffect(() => {
     if (isOpen) void retryPhotos();
   }, [isOpen, retryPhotos]);
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteAccount();
+    showToast({ message: 'Account deleted. Your scarves are still on this device.' });
+  }
 
   function closeSheet(): void {
     deletion.clearError();
@@ -47,7 +49,7 @@ export function DeleteAccountSheet({ email, isOpen, onClose }: DeleteAccountShee
         variant="danger"
         disabled={isSyncingRecords}
         isBusy={deletion.isBusy}
-        onPress={deletion.run}
+        onPress={() => deletion.runAction(confirmDeletion)}
       />
       <Button label="Cancel" variant="secondary" disabled={deletion.isBusy} onPress={closeSheet} />
     </>

@@ -59,7 +59,7 @@ export function GuestAccount({ lastEmail }: { lastEmail: string | null }): React
 /** Says why the session ended, when the user did not end it. */
 function SignOutNotice(): ReactNode {
   const { signOutReason, dismissSignOutReason } = useAccountStore((state) => state);
-  const dismissal = useAccountAction(dismissSignOutReason);
+  const dismissal = useAccountAction();
   if (signOutReason === null) return null;
   const { title, message } = SIGN_OUT_NOTICES[signOutReason];
   return (
@@ -67,7 +67,7 @@ function SignOutNotice(): ReactNode {
       tone="warning"
       title={title}
       message={dismissal.errorText ?? message}
-      action={{ label: 'Dismiss', onPress: dismissal.run }}
+      action={{ label: 'Dismiss', onPress: () => dismissal.runAction(dismissSignOutReason) }}
     />
   );
 }

@@ -17,9 +17,9 @@ import { useAccountStore } from '../../hooks/useStores';
 /** Asks what to do with another account's scarves before the new account may sync. */
 export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): ReactNode {
   const resolveOwnerConflict = useAccountStore((state) => state.resolveOwnerConflict);
-  const addition = useAccountAction(() => resolveOwnerConflict('add'));
-  const removal = useAccountAction(() => resolveOwnerConflict('remove'));
-  const cancellation = useAccountAction(() => resolveOwnerConflict('cancel'));
+  const addition = useAccountAction();
+  const removal = useAccountAction();
+  const cancellation = useAccountAction();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const text = getOwnerConflictText(conflict, 'phone');
@@ -28,7 +28,7 @@ export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): 
 
   function confirmRemoval(): void {
     setIsConfirmingRemoval(false);
-    void removal.run();
+    void removal.runAction(() => resolveOwnerConflict('remove'));
   }
 
   return (
@@ -44,7 +44,7 @@ export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): 
           label={text.addLabel}
           disabled={isBusy}
           isBusy={addition.isBusy}
-          onPress={addition.run}
+          onPress={() => addition.runAction(() => resolveOwnerConflict('add'))}
         />
         <Text variant="small" color="textSecondary" align="center" style={styles.caption}>
           {text.addDescription}
@@ -61,7 +61,7 @@ export function OwnerConflictChoice({ conflict }: { conflict: OwnerConflict }): 
           variant="text"
           accessibilityHint="Signs out and changes nothing"
           disabled={isBusy}
-          onPress={cancellation.run}
+          onPress={() => cancellation.runAction(() => resolveOwnerConflict('cancel'))}
         />
       </Card>
       <ConfirmSheet

@@ -14,12 +14,13 @@ interface SignOutSheetProps {
 }
 
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode {
-  const signOut = useAccountAction(useAccountStore((state) => state.signOut));
+  const signOut = useAccountStore((state) => state.signOut);
+  const { isBusy, errorText, runAction, clearError } = useAccountAction();
   const unsyncedScarfCount = useSyncStore((state) => state.unsyncedScarfCount);
   const missingPhotoCount = useSyncStore((state) => state.missingPhotoCount);
 
   function closeSheet(): void {
-    signOut.clearError();
+    clearError();
     onClose();
   }
 
@@ -29,8 +30,8 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode 
       title={SIGN_OUT_TITLE}
       message="Your scarves stay on this device, and you can still edit them. Syncing stops until you sign in again."
       confirmLabel={ACTION_LABELS.signOut}
-      isBusy={signOut.isBusy}
-      onConfirm={signOut.run}
+      isBusy={isBusy}
+      onConfirm={() => runAction(signOut)}
       onClose={closeSheet}
     >
       {unsyncedScarfCount > 0 && (
@@ -45,7 +46,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode 
           message={`${formatCount(missingPhotoCount, 'photograph has', 'photographs have')} not reached this device yet.`}
         />
       )}
-      {signOut.errorText ? <Notice tone="error" message={signOut.errorText} /> : null}
+      {errorText ? <Notice tone="error" message={errorText} /> : null}
     </ConfirmSheet>
   );
 }

@@ -7,7 +7,8 @@ import type { WebsiteServices } from '../services/createBrowserServices';
 
 function useAppContext(): AppContextValue {
   const value = use(AppContext);
-  if (value === null) throw new Error('AppContext has no provider');
+  if (value === null)
+    throw new Error('AppContext is null; expected an AppContext provider ancestor');
   return value;
 }
 
@@ -19,9 +20,13 @@ export function useStores(): Stores {
   return useAppContext().stores;
 }
 
-function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
-  return function useSelection<Selection>(selector: (state: State) => Selection): Selection {
-    return useStore(getStore(useStores()), selector);
+type StoreHook<State> = <Selected>(selector: (state: State) => Selected) => Selected;
+
+function createStoreHook<State>(
+  selectStore: (stores: Stores) => StoreApi<State>,
+): StoreHook<State> {
+  return function useSelectedState(selector) {
+    return useStore(selectStore(useStores()), selector);
   };
 }
 
