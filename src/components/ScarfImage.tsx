@@ -1,13 +1,31 @@
 import type { PhotoImage } from '@silkfold/core/scarf/schema';
-import { DURATIONS_MS, RADII } from '@silkfold/core/theme/tokens';
+import { DURATIONS_MS, RADII, SPACING } from '@silkfold/core/theme/tokens';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BrandMark } from './BrandMark';
+import { FixedBar } from './FixedBar';
 import { Icon } from './Icon';
+import { Text } from './Text';
 import { useServices } from '../context/AppContext';
 import { createStyleHook } from '../theme/createStyleHook';
+
+const PENDING_PHOTO = {
+  icon: 'cloud-download-outline',
+  title: 'Photograph not downloaded yet',
+  message: 'It will appear after the next sync.',
+} as const;
+const UNREADABLE_PHOTO = {
+  icon: 'alert-circle-outline',
+  title: 'Photograph couldn’t be opened',
+  message: 'If it was synced, choose Sync now in Account. Otherwise, add it again.',
+} as const;
+
+interface LoadFailure {
+  photo: PhotoImage | null;
+  fileNames: readonly string[];
+}
 
 interface ScarfImageProps {
   photo: PhotoImage | null;
@@ -30,7 +48,9 @@ export function ScarfImage({
 }: ScarfImageProps): ReactNode {
   const styles = useStyles();
   const { photoFiles } = useServices();
-  const [failedFileNames, setFailedFileNames] = useState<readonly string[]>([]);
+  const [failure, setFailure] = useState<LoadFailure | null>(null);
+  // A sync downloads a missing file under the same name, so a changed photo is loaded again.
+  const failedFileNames = failure?.photo === photo ? failure.fileNames : [];
 
   const isFull = variant === 'full';
   const contentFit = isFull ? 'contain' : 'cover';
@@ -61,48 +81,56 @@ export function ScarfImage({
           accessible={label !== undefined}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedFileNames([...failedFileNames, fileName])}
+          onError={() => setFailure({ photo, fileNames: [...failedFileNames, fileName] })}
         />
       ) : (
-        <Placeholder photo={photo} />
+        <Placeholder photo={photo} hasText={isFull} />
       )}
     </View>
   );
 }
 
-function Placeholder({ photo }: { photo: PhotoImage | null }): ReactNode {
+function Placeholder({
+  photo,
+  hasText,
+}: {
+  photo: PhotoImage | null;
+  hasText: boolean;
+}): ReactNode {
   const styles = useStyles();
   if (photo === null) {
     return (
-      <View role="img" accessible aria-label="No photograph" style={styles.placeholder}>
+      <View
+        role="img"
+        accessible
+        aria-label="No photograph"
+        style={[styles.placeholder, styles.mark]}
+      >
         <BrandMark size="38%" />
       </View>
     );
   }
-  const isDownloaded = photo.fileName !== null;
+  const { icon, title, message } = photo.fileName === null ? PENDING_PHOTO : UNREADABLE_PHOTO;
   return (
-    <View
-      role="img"
-      accessible
-      aria-label={isDownloaded ? 'Photograph could not be opened' : 'Photograph not downloaded yet'}
-      style={styles.placeholder}
-    >
-      <Icon
-        name={isDownloaded ? 'alert-circle-outline' : 'cloud-download-outline'}
-        size={28}
-        color="primary"
-      />
+    <View role="img" accessible aria-label={title} style={styles.placeholder}>
+      <Icon name={icon} size={28} color="textSecondary" />
+      {hasText && (
+        <FixedBar style={styles.text}>
+          <Text variant="bodyMedium" align="center">
+            {title}
+          </Text>
+          <Text variant="small" color="textSecondary" align="center">
+            {message}
+          </Text>
+        </FixedBar>
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADII.photo, backgroundColor: colors.muted },
-  placeholder: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    opacity: 0.55,
-  },
+  placeholder: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  mark: { opacity: 0.55 },
+  text: { gap: 2, maxWidth: 320, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 }));

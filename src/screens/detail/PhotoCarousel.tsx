@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { fitPhotoFrame, listPhotoFileNames } from '@silkfold/core/scarf/photos';
+import { fitPhotoFrame } from '@silkfold/core/scarf/photos';
 import type { Photo } from '@silkfold/core/scarf/schema';
 import { RADII, SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { ScarfImage } from '../../components/ScarfImage';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
@@ -60,11 +59,6 @@ export function PhotoCarousel({ scarfId, photos }: PhotoCarouselProps): ReactNod
             >
               <ScarfImage photo={photo} variant="full" style={fitPhotoFrame(photo, bounds)} />
             </Touchable>
-            {listPhotoFileNames([photo]).length === 0 && (
-              <Text variant="small" color="textSecondary" align="center" style={styles.caption}>
-                This photograph hasn’t downloaded yet
-              </Text>
-            )}
           </View>
         )}
       />
@@ -85,7 +79,6 @@ const useStyles = createStyleHook((colors) => ({
   pages: { paddingBottom: SPACING.md },
   page: { alignItems: 'center', justifyContent: 'center' },
   frame: { borderRadius: RADII.photo, boxShadow: SHADOWS.photo },
-  caption: { position: 'absolute', bottom: SPACING.xxl, paddingHorizontal: SPACING.xxxl },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 5, paddingBottom: SPACING.sm },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.primary, opacity: 0.3 },
   activeDot: { width: 16, opacity: 1 },
