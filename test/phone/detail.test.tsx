@@ -1,5 +1,7 @@
 import { CHANGE_FAILED_MESSAGE } from '@silkfold/core/content/collection';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
 
 import { renderGuestApp, signIn } from '../utils/accountActions';
 import { getCardNames, renderSyncedApp } from '../utils/collectionScreen';
@@ -74,6 +76,33 @@ describe('content', () => {
     expect(screen.getByLabelText('Photograph not downloaded yet')).toBeOnTheScreen();
   });
 
+  it('explains a photo that is not downloaded in the photo viewer', async () => {
+    const photo = createTestPhoto({ fileName: null, thumbnailFileName: null });
+    await openDetail(createTestEntry({}, [photo]));
+
+    await pressButton('Enlarge photograph 1 of 1');
+
+    expect(screen.getByText('Photograph not downloaded yet')).toBeOnTheScreen();
+  });
+
+  it('explains a photo whose file fails to load', async () => {
+    await openDetail(createTestEntry({}, [createTestPhoto({ thumbnailFileName: null })]));
+
+    await fireEventAsync(screen.getByTestId('photo-carousel').findByType(Image), 'error');
+
+    expect(screen.getByText('Photograph couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  it('scrolls the photo viewer’s thumbnails to the current one of 10', async () => {
+    const photos = Array.from({ length: 10 }, () => createTestPhoto());
+    await openDetail(createTestEntry({}, photos));
+    await pressButton('Enlarge photograph 1 of 10');
+
+    await fireEventAsync(screen.getByLabelText('Test scarf, photograph 1'), 'indexChange', 9);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 333 });
+  });
+
   it('opens the photo viewer at the pressed photo', async () => {
     await openDetail();
 
@@ -145,6 +174,22 @@ describe('sync', () => {
 
     expect(await screen.findByText('We can’t find that scarf')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+  });
+
+  it('shows a card’s missing photo again after Sync now', async () => {
+    const { server, services } = await renderGuestApp({ entries: [entry] });
+    await signIn(server);
+    await screen.findAllByText(/^Synced/, { includeHiddenElements: true });
+    services.photoFiles.files.clear();
+    const card = screen.getByTestId('scarf-card', { includeHiddenElements: true });
+    await fireEventAsync(card.findByType(Image), 'error');
+    await fireEventAsync(card.findByType(Image), 'error');
+    expect(card.findAllByType(Image)).toHaveLength(0);
+
+    await pressButton('Sync now');
+    await openTab('Collection');
+
+    await waitFor(() => expect(card.findAllByType(Image)).toHaveLength(1));
   });
 
   it('uploads a failed photo on Retry', async () => {

@@ -1,11 +1,15 @@
 import type { Photo } from '@silkfold/core/scarf/schema';
 import { RADII, SIZES, SPACING } from '@silkfold/core/theme/tokens';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { ScarfImage } from '../../components/ScarfImage';
 import { Touchable } from '../../components/Touchable';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { layoutStyles } from '../../theme/layout';
+
+const BUTTON_SIZE = SIZES.button;
+const BUTTON_GAP = 2;
 
 interface PhotoThumbnailsProps {
   photos: readonly Photo[];
@@ -15,13 +19,25 @@ interface PhotoThumbnailsProps {
 
 export function PhotoThumbnails({ photos, photoIndex, onSelect }: PhotoThumbnailsProps): ReactNode {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  const centerCurrentThumbnail = useCallback(() => {
+    const center = SPACING.gutter + photoIndex * (BUTTON_SIZE + BUTTON_GAP) + BUTTON_SIZE / 2;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+  }, [photoIndex, width]);
+
+  useEffect(centerCurrentThumbnail, [centerCurrentThumbnail]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="radiogroup"
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
+      onContentSizeChange={centerCurrentThumbnail}
     >
       {photos.map((photo, index) => (
         <Touchable
@@ -32,7 +48,7 @@ export function PhotoThumbnails({ photos, photoIndex, onSelect }: PhotoThumbnail
           style={[styles.button, index === photoIndex && styles.selected]}
           onPress={() => onSelect(index)}
         >
-          <ScarfImage photo={photo} style={styles.thumbnail} />
+          <ScarfImage photo={photo} style={layoutStyles.fill} />
         </Touchable>
       ))}
     </ScrollView>
@@ -44,11 +60,17 @@ const useStyles = createStyleHook((colors) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 2,
+    gap: BUTTON_GAP,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
   },
-  button: { padding: 2, borderRadius: RADII.photo + 4, borderWidth: 2, borderColor: 'transparent' },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    padding: 2,
+    borderRadius: RADII.photo + 4,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
   selected: { borderColor: colors.primary },
-  thumbnail: { width: SIZES.touchTarget, height: SIZES.touchTarget },
 }));
