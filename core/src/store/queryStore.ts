@@ -82,6 +82,17 @@ export function createQueryStore({
   return store;
 }
 
+/** Returns the result that the query would have without its search and filters. */
+export function selectUnfilteredResult({
+  sortedEntries,
+  unlockedEntries,
+}: QueryState): QueryResult {
+  return {
+    visibleEntries: unlockedEntries,
+    lockedCount: sortedEntries.length - unlockedEntries.length,
+  };
+}
+
 /** Returns the scarf for Detail or the editor, or null when it is locked, deleted or unknown. */
 export function selectUnlockedEntry(state: QueryState, scarfId: string): ScarfEntry | null {
   const entry = state.findEntry(scarfId);

@@ -1,4 +1,5 @@
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
+import { selectUnfilteredResult } from '@silkfold/core/store/queryStore';
 import { useLocation, useNavigate } from 'react-router';
 
 import { useQueryPath } from './useQueryPath';
@@ -8,6 +9,7 @@ import { useQueryStore } from './useStores';
 interface ScarfSequence {
   entries: readonly ScarfEntry[];
   index: number;
+  lockedCount: number;
   moveBy: (offset: number) => void;
 }
 
@@ -19,10 +21,11 @@ export function useScarfSequence(entry: ScarfEntry, basePath: string): ScarfSequ
   const navigate = useNavigate();
   const location = useLocation();
   const appendQuery = useQueryPath();
+  const query = useQueryStore((state) => state);
   // An edit can take an open scarf out of the results.
-  const entries = useQueryStore(({ visibleEntries, unlockedEntries }) =>
-    visibleEntries.includes(entry) ? visibleEntries : unlockedEntries,
-  );
+  const { visibleEntries: entries, lockedCount } = query.visibleEntries.includes(entry)
+    ? query
+    : selectUnfilteredResult(query);
   const index = entries.indexOf(entry);
 
   function moveBy(offset: number): void {
@@ -38,5 +41,5 @@ export function useScarfSequence(entry: ScarfEntry, basePath: string): ScarfSequ
 
   useShortcuts({ ArrowLeft: () => moveBy(-1), ArrowRight: () => moveBy(1) });
 
-  return { entries, index, moveBy };
+  return { entries, index, lockedCount, moveBy };
 }

@@ -17,15 +17,13 @@ import { ScarfImage } from '../../components/ScarfImage';
 import { StepButton } from '../../components/StepButton';
 import { useQueryPath } from '../../hooks/useQueryPath';
 import { useScarfSequence } from '../../hooks/useScarfSequence';
-import { useQueryStore } from '../../hooks/useStores';
 
 /** Fills the named areas of LookbookPage's grid. */
 export function LookbookSlide({ entry }: { entry: ScarfEntry }): ReactElement {
   const { id, designName, notes } = entry.scarf;
   const navigate = useNavigate();
   const appendQuery = useQueryPath();
-  const lockedCount = useQueryStore((state) => state.lockedCount);
-  const { entries, index, moveBy } = useScarfSequence(entry, '/lookbook');
+  const { entries, index, lockedCount, moveBy } = useScarfSequence(entry, '/lookbook');
   const swipeHandlers = useSwipe(moveBy);
   const photo = getCoverPhoto(entry);
   const attribution = formatByline(entry.scarf);
