@@ -12,6 +12,7 @@ import type { FilterSheetState } from './useFilterSheet';
 import { Button } from '../../../components/Button';
 import { FixedBar } from '../../../components/FixedBar';
 import { Sheet } from '../../../components/Sheet';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useQueryStore } from '../../../hooks/useStores';
 
 const MAX_SHORT_LIST_LENGTH = 6;
@@ -24,6 +25,8 @@ export function FilterSheet({ sheet }: { sheet: FilterSheetState }): ReactNode {
       getFilterOptions(state.sortedEntries)[initialField].length <= MAX_SHORT_LIST_LENGTH,
   );
   const OptionList = isShortList ? ShortOptionList : SearchableOptionList;
+  // This handler is registered after the sheet's own, so it takes precedence.
+  useBackHandler(isOpen && listedField !== initialField, () => sheet.setListedField(null));
   return (
     <Sheet
       title={listedField ? FILTER_FIELD_LABELS[listedField] : 'Filter'}
