@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
+import { renderSignedInApp } from '../utils/accountActions';
 import { getCardNames, searchCollection } from '../utils/collectionScreen';
 import {
   enterText,
@@ -48,6 +50,16 @@ describe('views', () => {
     await restartApp(services);
 
     expect(await screen.findByRole('radio', { name: 'List' })).toBeChecked();
+  });
+
+  it('scrolls to the first scarf when the Collection tab is pressed again', async () => {
+    await renderApp({ entries });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await openTab('Collection');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
   it.each(['Gallery', 'List'])(
@@ -138,19 +150,37 @@ describe('filters', () => {
     expect(screen.getByRole('checkbox', { name: 'Want' })).not.toBeChecked();
   });
 
-  it('finds one of 300 designers by search and shows it in the overview', async () => {
+  async function openDesignerList() {
     const designerEntries = Array.from({ length: 300 }, (_, index) =>
       createTestEntry({ designer: `Noémie ${index + 1}` }),
     );
     await renderApp({ entries: designerEntries });
     await pressButton('Filter');
     await pressButton('All 300 designers');
+  }
+
+  it('finds one of 300 designers by search and shows it in the overview', async () => {
+    await openDesignerList();
 
     await enterText('Search designers', '275 noemie');
     await pressControl('checkbox', 'Noémie 275');
     await pressButton('All filters');
 
     expect(screen.getByRole('checkbox', { name: 'Noémie 275' })).toBeChecked();
+  });
+
+  it('returns from the designer list to the overview on Android Back, with the selection', async () => {
+    await openDesignerList();
+    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('checkbox', 'Noémie 1');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    platformOverride.restore();
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByRole('heading', { name: 'Filter' })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Noémie 1' })).toBeChecked();
   });
 });
 
@@ -164,6 +194,16 @@ describe('unreadable stored values', () => {
     expect(await screen.findByText('1 scarf couldn’t be opened')).toBeOnTheScreen();
     expect(getCardNames()).toHaveLength(scarfCount);
   });
+});
+
+it('omits the empty state’s “No account needed” once a session has expired', async () => {
+  const { backend } = await renderSignedInApp();
+  await openTab('Collection');
+
+  await act(async () => backend.expireSession());
+
+  expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+  expect(screen.queryByText(/No account needed/)).toBeNull();
 });
 
 it('gives the list all of 5,000 scarves shortly after launch', async () => {

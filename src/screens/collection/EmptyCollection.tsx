@@ -16,7 +16,9 @@ import { useAccountStore, useSyncStore } from '../../hooks/useStores';
 export function EmptyCollection(): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const isGuest = useAccountStore((state) => state.session === null);
+  const isGuest = useAccountStore(
+    (state) => state.session === null && state.signOutReason !== 'expired',
+  );
   const isFirstSyncRunning = useSyncStore(
     (state) => state.isSyncingRecords && state.lastSyncAt === null && state.failure === null,
   );
