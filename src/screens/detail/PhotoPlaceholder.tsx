@@ -1,28 +1,43 @@
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { RADII, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ScarfImage } from '../../components/ScarfImage';
+import { BrandMark } from '../../components/BrandMark';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStyleHook } from '../../theme/createStyleHook';
 
 export function PhotoPlaceholder({ onAddPhoto }: { onAddPhoto: () => void }): ReactNode {
+  const styles = useStyles();
   return (
-    <View>
-      <ScarfImage photo={null} style={styles.image} />
-      <Button
-        label={ACTION_LABELS.addPhoto}
-        icon="camera-outline"
-        variant="text"
-        isCompact
-        style={styles.button}
-        onPress={onAddPhoto}
-      />
-    </View>
+    <Touchable aria-label={ACTION_LABELS.addPhoto} style={styles.button} onPress={onAddPhoto}>
+      <View style={styles.mark}>
+        <BrandMark size={80} />
+      </View>
+      <View style={styles.row}>
+        <Icon name="camera-outline" color="primary" />
+        <Text variant="bodyStrong" color="primary" style={styles.label}>
+          {ACTION_LABELS.addPhoto}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  image: { height: 208, marginBottom: SPACING.xs, borderRadius: RADII.card },
-  button: { position: 'absolute', bottom: SPACING.lg, alignSelf: 'center' },
-});
+const useStyles = createStyleHook((colors) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    minHeight: 208,
+    marginBottom: SPACING.xs,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.muted,
+  },
+  mark: { opacity: 0.55 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flexShrink: 1 },
+}));
