@@ -1,5 +1,6 @@
 import { normalizeSearchText } from './search';
 import type { Scarf, ScarfEntry } from '../scarf/schema';
+import { concatArrays } from '../utils/batches';
 import { compareText } from '../utils/compareText';
 import { memoizeByReference } from '../utils/memoize';
 
@@ -86,7 +87,7 @@ export function insertSortedEntries(
     segments.push(sortedEntries.slice(startIndex, endIndex), [addedEntry]);
     startIndex = endIndex;
   }
-  return segments.flat().concat(sortedEntries.slice(startIndex));
+  return concatArrays([...segments, sortedEntries.slice(startIndex)]);
 }
 
 /** Every one of `removedEntries` must be in `sortedEntries`. */
@@ -102,7 +103,7 @@ export function removeSortedEntries(
     segments.push(sortedEntries.slice(startIndex, endIndex));
     startIndex = endIndex + 1;
   }
-  return segments.flat().concat(sortedEntries.slice(startIndex));
+  return concatArrays([...segments, sortedEntries.slice(startIndex)]);
 }
 
 /** Returns the index of the first entry that does not sort before `entry`. */

@@ -1,7 +1,17 @@
+const MAX_ARGUMENT_COUNT = 1000;
+
 export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
   const batchCount = Math.ceil(items.length / batchSize);
   return Array.from({ length: batchCount }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+/** Many times faster than `flat`, which copies element by element. The batches limit the argument count. */
+export function concatArrays<Item>(arrays: readonly (readonly Item[])[]): Item[] {
+  return splitIntoBatches(arrays, MAX_ARGUMENT_COUNT).reduce<Item[]>(
+    (items, batch) => items.concat(...batch),
+    [],
   );
 }
 
