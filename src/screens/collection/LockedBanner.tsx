@@ -15,6 +15,7 @@ export function LockedBanner(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const lockedCount = useQueryStore((state) => state.lockedCount);
+  const hasCards = useQueryStore((state) => state.visibleEntries.length > 0);
   if (lockedCount === 0) return null;
 
   const title = formatLockedCount(lockedCount);
@@ -23,7 +24,7 @@ export function LockedBanner(): ReactNode {
     <Touchable
       aria-label={title}
       accessibilityHint={message}
-      style={styles.banner}
+      style={[styles.banner, !hasCards && styles.centered]}
       onPress={() => navigation.navigate('Premium')}
     >
       <View style={styles.iconCircle}>
@@ -45,15 +46,13 @@ const useStyles = createStyleHook((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: SPACING.md,
-    width: '100%',
-    maxWidth: 440,
     paddingHorizontal: 14,
     paddingVertical: 18,
     borderRadius: RADII.card,
     backgroundColor: colors.primary,
   },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: 440 },
   iconCircle: {
     width: 44,
     height: 44,

@@ -22,7 +22,7 @@ export function NoResults(): ReactNode {
   const text = getNoResultsText(lockedCount);
   useAnnouncement(text.title);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       {lockedCount > 0 ? (
         // The locked banner follows as this state's action.
         <EmptyState title={text.title} message={isCompact ? undefined : text.message} />
@@ -40,4 +40,7 @@ export function NoResults(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.sm },
+  compact: { marginTop: -SPACING.md },
+});

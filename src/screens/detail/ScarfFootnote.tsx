@@ -20,7 +20,8 @@ export function ScarfFootnote({ entry }: { entry: ScarfEntry }): ReactNode {
   return (
     <View style={styles.footnote}>
       <Text variant="small" color="textSecondary" align="center">
-        Added {formatTimestampDate(entry.scarf.createdAt, locale)} ·{' '}
+        Added {formatTimestampDate(entry.scarf.createdAt, locale)}
+        {hasFailed ? '\n' : ' · '}
         <Text variant="small" color={hasFailed ? 'danger' : 'textSecondary'}>
           {text}
         </Text>

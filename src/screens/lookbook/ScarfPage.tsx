@@ -14,6 +14,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 
 const MAX_PHOTO_HEIGHT_RATIO = 0.55;
+// In a shorter window, the smaller ratio keeps a two-line name above the filmstrip.
+const SHORT_WINDOW_HEIGHT = 640;
+const SHORT_WINDOW_PHOTO_HEIGHT_RATIO = 0.42;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
@@ -22,9 +25,11 @@ export function ScarfPage({ entry }: { entry: ScarfEntry }): ReactNode {
   const { width, height } = useWindowDimensions();
   const { designName, notes } = entry.scarf;
   const photo = getCoverPhoto(entry);
+  const heightRatio =
+    height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_PHOTO_HEIGHT_RATIO : MAX_PHOTO_HEIGHT_RATIO;
   const frameSize = fitPhotoFrame(photo, {
     width: width - 2 * SPACING.xxl,
-    height: height * MAX_PHOTO_HEIGHT_RATIO,
+    height: height * heightRatio,
   });
   const byline = formatByline(entry.scarf);
 
