@@ -8,7 +8,6 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createStyleHook } from '../theme/createStyleHook';
-import { layoutStyles } from '../theme/layout';
 
 export interface MenuItem {
   icon: IconName;
@@ -33,18 +32,16 @@ export function MenuCard({ items }: { items: readonly MenuItem[] }): ReactNode {
         >
           <IconCircle icon={icon} size={36} color={isDestructive ? 'danger' : 'primary'} />
           <View style={[styles.rowContent, index > 0 && styles.separator]}>
-            <Text
-              variant="rowTitle"
-              color={isDestructive ? 'danger' : 'text'}
-              style={layoutStyles.fill}
-            >
-              {label}
-            </Text>
-            {value ? (
-              <Text variant="small" color="textSecondary">
-                {value}
+            <View style={styles.text}>
+              <Text variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
+                {label}
               </Text>
-            ) : null}
+              {value ? (
+                <Text variant="small" color="textSecondary">
+                  {value}
+                </Text>
+              ) : null}
+            </View>
             {isLocked && <Icon name="lock-closed" size={14} color="textSecondary" />}
             <Icon name="chevron-forward" size={16} color="textSecondary" />
           </View>
@@ -63,6 +60,15 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.lg,
+  },
+  // With large text the value moves below the label, which would otherwise break inside a word.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
   separator: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
 }));

@@ -1,23 +1,16 @@
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode, Ref } from 'react';
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useFontScale } from '../hooks/useFontScale';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { useScaledWindowSize } from '../hooks/useScaledWindowSize';
 import { layoutStyles } from '../theme/layout';
 
-// The window's height divided by the font scale. Below it, a footer with a notice can fill the screen.
+// Below this scaled window height, a footer with a notice can fill the screen.
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 450;
 
 /** The background of a screen, clear of the status bar. An iOS modal already starts below it. */
@@ -58,7 +51,7 @@ export function ScreenContent({
 }: ScreenContentProps): ReactNode {
   const bottomPadding = useBottomPadding();
   const isTablet = useIsTablet();
-  const scaledHeight = useWindowDimensions().height / useFontScale();
+  const scaledHeight = useScaledWindowSize().height;
   const isFooterPinned = Boolean(footer) && scaledHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   return (
     <>

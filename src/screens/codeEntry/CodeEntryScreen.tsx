@@ -2,7 +2,7 @@ import { getSignInErrorText, SIGN_IN_TEXT } from '@silkfold/core/account/signInT
 import { SIGN_IN_CODE_LENGTH } from '@silkfold/core/backend/callables';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CodeAction } from './CodeAction';
 import { CodeInput } from './CodeInput';
@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useSignInStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -94,7 +95,7 @@ export function CodeEntryScreen({ navigation }: RootScreenProps<'CodeEntry'>): R
 }
 
 function Introduction({ email }: { email: string }): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
   return (
     <View style={styles.introduction}>
       {height >= MIN_HEIGHT_FOR_ICON && <IconCircle icon="mail-open-outline" size={76} />}

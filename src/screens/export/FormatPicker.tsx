@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { layoutStyles } from '../../theme/layout';
 
@@ -24,6 +25,7 @@ interface FormatPickerProps {
 
 export function FormatPicker({ value, isDisabled, onChange }: FormatPickerProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowForText();
   return (
     <View role="radiogroup" aria-label="Format" style={styles.list}>
       {OPTIONS.map(({ format, icon }) => {
@@ -41,7 +43,7 @@ export function FormatPicker({ value, isDisabled, onChange }: FormatPickerProps)
             style={[styles.option, isSelected && styles.selected]}
             onPress={() => onChange(format)}
           >
-            <IconCircle icon={icon} />
+            {!isNarrow && <IconCircle icon={icon} />}
             <View style={layoutStyles.fill}>
               <Text variant="button">{title}</Text>
               <Text variant="small" color="textSecondary">

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScarfImage } from '../../components/ScarfImage';
 import { Text } from '../../components/Text';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 
 // On a shorter window, the pages would push the formats out of view.
 const MIN_WINDOW_HEIGHT = 640;
@@ -20,7 +21,8 @@ export const PagePreviews = memo(function PagePreviews({
   entries: readonly ScarfEntry[];
 }): ReactNode {
   const { width, height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  const scaledHeight = useScaledWindowSize().height;
+  if (scaledHeight < MIN_WINDOW_HEIGHT) return null;
 
   const pageWidth = Math.min(MAX_PAGE_WIDTH, width * 0.345, height * 0.165);
   const illustratedEntries = entries.filter((entry) => getCoverPhoto(entry)?.thumbnailFileName);

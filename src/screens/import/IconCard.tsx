@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { layoutStyles } from '../../theme/layout';
 
 interface IconCardProps {
@@ -15,9 +16,10 @@ interface IconCardProps {
 }
 
 export function IconCard({ icon, title, text, accessory }: IconCardProps): ReactNode {
+  const isNarrow = useIsNarrowForText();
   return (
     <Card style={styles.card}>
-      <IconCircle icon={icon} />
+      {!isNarrow && <IconCircle icon={icon} />}
       <View style={layoutStyles.fill}>
         <Text variant="button" numberOfLines={2}>
           {title}

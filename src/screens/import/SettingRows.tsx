@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { layoutStyles } from '../../theme/layout';
 
@@ -25,10 +26,11 @@ export function SelectRow({
   ...rowProps
 }: RowProps & { value: string; isMuted?: boolean; onPress: () => void }): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsNarrowForText();
   const color = isMuted ? 'textSecondary' : 'text';
   return (
-    <SettingRow {...rowProps} accessibilityValue={{ text: value }}>
-      <View style={[styles.value, !isMuted && styles.filledValue]}>
+    <SettingRow {...rowProps} isStacked={isStacked} accessibilityValue={{ text: value }}>
+      <View style={[styles.value, !isStacked && styles.sideValue, !isMuted && styles.filledValue]}>
         <Text variant="chip" color={color} style={styles.valueText}>
           {value}
         </Text>
@@ -63,18 +65,19 @@ function SettingRow({
   title,
   text,
   isFirst,
+  isStacked,
   children,
   ...touchableProps
-}: RowProps & TouchableProps & { children: ReactNode }): ReactNode {
+}: RowProps & TouchableProps & { isStacked?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={text}
-      style={[styles.row, !isFirst && styles.separator]}
+      style={[styles.row, isStacked && styles.stackedRow, !isFirst && styles.separator]}
       {...touchableProps}
     >
-      <View style={layoutStyles.fill}>
+      <View style={isStacked ? styles.stackedText : layoutStyles.fill}>
         <Text variant="bodyMedium" numberOfLines={3}>
           {title}
         </Text>
@@ -90,18 +93,20 @@ function SettingRow({
 const useStyles = createStyleHook((colors) => ({
   card: { gap: 0, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
+  stackedText: { alignSelf: 'stretch' },
   separator: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   value: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '55%',
     minHeight: SIZES.chip,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  sideValue: { maxWidth: '55%' },
   filledValue: { borderColor: colors.muted, backgroundColor: colors.muted },
   valueText: { flexShrink: 1 },
 }));

@@ -8,12 +8,14 @@ import { BrandMark } from '../../components/BrandMark';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useEntitlementStore } from '../../hooks/useStores';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { layoutStyles } from '../../theme/layout';
 
 export function PremiumCard(): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowForText();
   const navigation = useNavigation();
   const subtitle = useEntitlementStore(({ isPremium, hasEnded }) => {
     if (isPremium) return 'Active. Thank you for your support';
@@ -26,7 +28,7 @@ export function PremiumCard(): ReactNode {
       style={styles.card}
       onPress={() => navigation.navigate('Premium')}
     >
-      <BrandMark size={44} color="onPrimary" />
+      {!isNarrow && <BrandMark size={44} color="onPrimary" />}
       <View style={layoutStyles.fill}>
         <Text variant="heading" color="onPrimary">
           {PREMIUM_PRODUCT_NAME}

@@ -4,7 +4,7 @@ import { STATISTICS_TEASER_TEXT } from '@silkfold/core/collection/statisticsText
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartColumn } from './ChartColumn';
 import { StackedStatusBar } from './StackedStatusBar';
@@ -15,6 +15,7 @@ import { Icon } from '../../components/Icon';
 import { ScarfIllustration } from '../../components/ScarfIllustration';
 import { ScreenContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { layoutStyles } from '../../theme/layout';
 
 const PLOT_HEIGHT = 76;
@@ -33,7 +34,7 @@ export function Teaser(): ReactNode {
 }
 
 function TeaserIllustration(): ReactNode {
-  const hasScarves = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const hasScarves = useScaledWindowSize().height >= MIN_ILLUSTRATED_HEIGHT;
   const { columnRatios, statuses } = TEASER_CHART;
   return (
     <View aria-hidden style={styles.illustration}>
