@@ -17,18 +17,19 @@ import { LabelledChart } from './LabelledChart';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { useFontScale } from '../../hooks/useFontScale';
 
 const LABEL_CHARACTER_WIDTH = 9;
 const SHORT_YEAR_LENGTH = 3;
 
 export function AcquisitionsCard({ statistics }: { statistics: CollectionStatistics }): ReactNode {
   const { acquisitions } = statistics;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const maxCount = getMaxCount(acquisitions);
-  const chartWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SPACING.gutter + SPACING.lg);
+  const chartWidth = width - 2 * (SPACING.gutter + SPACING.lg);
   const characterCapacity = chartWidth / (LABEL_CHARACTER_WIDTH * fontScale);
   const labelLength = Math.max(SHORT_YEAR_LENGTH, formatNumber(maxCount).length);
   const isDense = acquisitions.length * labelLength > characterCapacity;

@@ -2,13 +2,13 @@ import { getCountAxis, getTickStep } from '@silkfold/core/collection/statisticsC
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { SPACING, TYPE_SCALE } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartColumn, type ChartProps } from './ChartColumn';
 import { Text } from '../../components/Text';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { layoutStyles } from '../../theme/layout';
-import { MAX_FONT_SCALE } from '../../theme/typography';
 
 const PLOT_HEIGHT_IN_LINES = 7;
 const YEAR_TICK_LENGTH = 6;
@@ -17,10 +17,10 @@ const YEAR_LABEL_WIDTH = 80;
 /** A chart of many years, with gridlines and a label on round years only. */
 export function AxisChart({ acquisitions, characterCapacity }: ChartProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { maxValue, ticks } = getCountAxis(acquisitions);
   const yearStep = getTickStep(acquisitions.length, characterCapacity / YEAR_TICK_LENGTH);
-  const lineHeight = TYPE_SCALE.small.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineHeight = TYPE_SCALE.small.lineHeight * fontScale;
   const plotHeight = PLOT_HEIGHT_IN_LINES * lineHeight;
 
   return (

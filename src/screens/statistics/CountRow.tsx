@@ -2,15 +2,18 @@ import { describeCount } from '@silkfold/core/collection/statisticsText';
 import { formatNumber } from '@silkfold/core/scarf/labels';
 import { RADII, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { createStyleHook } from '../../theme/createStyleHook';
 
 const DIGIT_WIDTH = 10;
 const SHORT_LABEL_WIDTH = 48;
+const MAX_LABEL_WIDTH = 220;
 const CHEVRON_SIZE = 14;
 
 interface CountRowProps {
@@ -31,9 +34,14 @@ export function CountRow({
   onPress,
 }: CountRowProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isNarrow = useIsNarrowForText();
+  const hasBar = maxCount !== undefined && (hasShortLabel || !isNarrow);
   const color = maxCount === undefined || count === 0 ? 'textSecondary' : 'text';
   const countWidth = formatNumber(maxCount ?? count).length * DIGIT_WIDTH * fontScale;
+  const labelStyle = hasShortLabel
+    ? { minWidth: SHORT_LABEL_WIDTH * fontScale }
+    : [styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }];
   const Row = onPress ? Touchable : View;
   return (
     <Row
@@ -42,19 +50,20 @@ export function CountRow({
       style={styles.row}
       onPress={onPress}
     >
-      <Text
-        color={color}
-        numberOfLines={2}
-        style={hasShortLabel ? { minWidth: SHORT_LABEL_WIDTH * fontScale } : styles.label}
-      >
+      <Text color={color} numberOfLines={2} style={labelStyle}>
         {label}
       </Text>
-      {maxCount !== undefined && (
+      {hasBar && (
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]} />
         </View>
       )}
-      <Text variant="bodyStrong" color={color} align="right" style={{ minWidth: countWidth }}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        align="right"
+        style={[styles.count, { minWidth: countWidth }]}
+      >
         {formatNumber(count)}
       </Text>
       <View style={styles.chevron}>
@@ -81,5 +90,6 @@ const useStyles = createStyleHook((colors) => ({
     overflow: 'hidden',
   },
   bar: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.primary },
+  count: { marginLeft: 'auto' },
   chevron: { width: CHEVRON_SIZE, marginHorizontal: -SPACING.xs },
 }));

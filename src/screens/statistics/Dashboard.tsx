@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { BreakdownRow } from '@silkfold/core/collection/statisticsBreakdowns';
 import { EMPTY_STATISTICS_TEXT } from '@silkfold/core/collection/statisticsText';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
+import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AcquisitionsCard } from './AcquisitionsCard';
 import { BreakdownCard } from './BreakdownCard';
@@ -12,11 +14,15 @@ import { useStatistics } from './useStatistics';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenContent } from '../../components/Screen';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useQueryStore } from '../../hooks/useStores';
+import { layoutStyles } from '../../theme/layout';
 
 export function Dashboard(): ReactNode {
   const navigation = useNavigation();
+  const hasTwoColumns = useIsTablet();
   const statistics = useStatistics();
+  const { statuses, designers, seasons, decades } = statistics;
   const updateQuery = useQueryStore((state) => state.updateQuery);
 
   function openCollection({ filters }: BreakdownRow): void {
@@ -37,14 +43,27 @@ export function Dashboard(): ReactNode {
       </ScreenContent>
     );
   }
+  const columnStyle = hasTwoColumns && layoutStyles.fill;
   return (
-    <ScreenContent>
+    <ScreenContent contentContainerStyle={styles.content}>
       <TotalCards statistics={statistics} />
       <AcquisitionsCard statistics={statistics} />
-      <StatusCard rows={statistics.statuses} onSelect={openCollection} />
-      <BreakdownCard name="designers" breakdown={statistics.designers} onSelect={openCollection} />
-      <BreakdownCard name="seasons" breakdown={statistics.seasons} onSelect={openCollection} />
-      <BreakdownCard name="decades" breakdown={statistics.decades} onSelect={openCollection} />
+      <View style={[styles.cards, hasTwoColumns && styles.columns]}>
+        <View style={[styles.cards, columnStyle]}>
+          <StatusCard rows={statuses} onSelect={openCollection} />
+          <BreakdownCard name="designers" breakdown={designers} onSelect={openCollection} />
+        </View>
+        <View style={[styles.cards, columnStyle]}>
+          <BreakdownCard name="seasons" breakdown={seasons} onSelect={openCollection} />
+          <BreakdownCard name="decades" breakdown={decades} onSelect={openCollection} />
+        </View>
+      </View>
     </ScreenContent>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { maxWidth: '100%' },
+  cards: { gap: SPACING.md },
+  columns: { flexDirection: 'row' },
+});

@@ -6,12 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartColumn, type ChartProps } from './ChartColumn';
 import { Text } from '../../components/Text';
+import { useIsTablet } from '../../hooks/useIsTablet';
 
-const PLOT_HEIGHT = 76;
+const PHONE_PLOT_HEIGHT = 76;
+const TABLET_PLOT_HEIGHT = 132;
 const FULL_YEAR_LENGTH = 5;
 
 /** A chart of few enough years for each column to show its count and its year. */
 export function LabelledChart({ acquisitions, characterCapacity }: ChartProps): ReactNode {
+  const plotHeight = useIsTablet() ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT;
   const maxCount = getMaxCount(acquisitions);
   const hasFullYears = acquisitions.length * FULL_YEAR_LENGTH <= characterCapacity;
   return (
@@ -22,7 +25,7 @@ export function LabelledChart({ acquisitions, characterCapacity }: ChartProps): 
             {formatNumber(count)}
           </Text>
           <ChartColumn
-            height={(PLOT_HEIGHT * count) / maxCount}
+            height={(plotHeight * count) / maxCount}
             isLatest={index === acquisitions.length - 1}
           />
           <Text variant="small" color="textSecondary">

@@ -15,6 +15,7 @@ export function StatisticsScreen(): ReactNode {
     <Screen>
       <TabHeader
         title="Statistics"
+        isFullWidth
         accessory={<Chip label="Export" icon="share-outline" onPress={openExport} />}
       />
       {isPremium ? <Dashboard /> : <Teaser />}

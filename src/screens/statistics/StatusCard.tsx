@@ -39,7 +39,7 @@ export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
         Status
       </Text>
       <StackedStatusBar rows={rows} />
-      {/* The legend wraps in pairs, so that one status is never left alone on a line. */}
+      {/* When one line is too narrow, both pairs shrink and wrap, which makes two aligned columns. */}
       <View style={styles.legend}>
         <View style={styles.pair}>{rows.slice(0, 2).map(renderRow)}</View>
         <View style={styles.pair}>{rows.slice(2).map(renderRow)}</View>
@@ -50,19 +50,22 @@ export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: -SPACING.sm },
+  legend: { flexDirection: 'row', columnGap: SPACING.sm, marginTop: -SPACING.sm },
   pair: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    maxWidth: '100%',
   },
   item: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 5,
+    columnGap: 5,
+    maxWidth: '100%',
     minHeight: SIZES.touchTarget,
   },
 });

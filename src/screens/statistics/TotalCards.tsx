@@ -9,11 +9,13 @@ import { formatPrice } from '@silkfold/core/scarf/money';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { splitIntoBatches } from '@silkfold/core/utils/batches';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/AppContext';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useIsTablet } from '../../hooks/useIsTablet';
 
 // A longer total does not fit on one line of a 320-point screen in the title size.
 const MAX_TITLE_LENGTH = 16;
@@ -25,7 +27,8 @@ const MAX_SIDE_BY_SIDE_CURRENCY_COUNT = 5;
 export function TotalCards({ statistics }: { statistics: CollectionStatistics }): ReactNode {
   const { scarfCount, wantCount, spend } = statistics;
   const footnote = formatSpendFootnote(statistics);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const columnStyle = useIsTablet() && styles.equalColumn;
   // The count alone sets its card's width, so that the caption wraps before the cards do.
   const countWidth =
     Math.max(MIN_COUNT_DIGITS, String(scarfCount).length + 0.5) * COUNT_DIGIT_WIDTH * fontScale;
@@ -43,7 +46,10 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
 
   return (
     <View style={styles.row}>
-      <Card accessible style={[styles.card, { flexBasis: countWidth + 2 * SPACING.lg }]}>
+      <Card
+        accessible
+        style={[styles.card, { flexBasis: countWidth + 2 * SPACING.lg }, columnStyle]}
+      >
         <Text variant="overline" color="textSecondary">
           Scarves
         </Text>
@@ -54,11 +60,17 @@ export function TotalCards({ statistics }: { statistics: CollectionStatistics })
           {formatWantCount(wantCount)}
         </Text>
       </Card>
-      <Card accessible style={[styles.card, isStacked && styles.fullWidth]}>
+      <Card accessible style={[styles.card, isStacked && styles.fullWidth, columnStyle]}>
         <Text variant="overline" color="textSecondary">
           {SPEND_TITLE}
         </Text>
-        <Text variant={mainTotal.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{mainTotal}</Text>
+        <Text
+          variant={mainTotal.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {mainTotal}
+        </Text>
         <View style={isStacked && styles.grid}>
           {lines.map((line) => (
             <Text key={line} variant="label" style={isStacked && styles.gridCell}>
@@ -82,5 +94,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginVertical: SPACING.xs },
   gridCell: { minWidth: '50%', paddingRight: SPACING.sm },
   fullWidth: { width: '100%' },
+  equalColumn: { flexBasis: 0 },
   scarfCount: { fontSize: 44, lineHeight: 52 },
 });
