@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useEntitlementStore } from '../../hooks/useStores';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { layoutStyles } from '../../theme/layout';
@@ -11,22 +12,19 @@ const AVATAR_SIZE = 56;
 
 export function AccountSummary({ email }: { email: string }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowForText();
   const isPremium = useEntitlementStore((state) => state.isPremium);
   return (
     <View style={styles.summary}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="title" color="onPrimary">
-          {email.charAt(0).toUpperCase()}
-        </Text>
-      </View>
+      {!isNarrow && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="title" color="onPrimary">
+            {email.charAt(0).toUpperCase()}
+          </Text>
+        </View>
+      )}
       <View accessible style={layoutStyles.fill}>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-        >
+        <Text variant="bodyStrong" numberOfLines={isNarrow ? undefined : 1} ellipsizeMode="middle">
           {email}
         </Text>
         <Text variant="small" color="textSecondary">
