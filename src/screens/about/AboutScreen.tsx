@@ -31,7 +31,7 @@ export function AboutScreen(): ReactNode {
         </View>
         <Card style={styles.card}>
           <Text role="heading" variant="heading">
-            {PRIVACY_PROMISE}
+            {PRIVACY_PROMISE.replaceAll('. ', '.\n')}
           </Text>
           <FeatureList features={PRIVACY_SECTIONS} />
         </Card>
