@@ -17,7 +17,10 @@ export async function captureScene(page: Page, name: string) {
     await enlargeText(page);
     await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
   }
-  await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  await page.screenshot({
+    path: `screenshots/${test.info().project.name}/${name}.png`,
+    animations: 'disabled',
+  });
 }
 
 /** Declares a screenshot of the phone app. `device` holds the options of openPreview. */

@@ -48,12 +48,19 @@ definePhoneScene(
   { generatedCount: 5000, isPremium: true },
   async (page) => {
     await captureScene(page, 'collection-thousands');
+    await selectView(page, 'Lookbook');
+    await captureScene(page, 'lookbook-thousands');
+    await pressButton(page, 'Close');
     await openSheet(page, 'Filter');
     await pressButton(page, /^All \d+ designers/);
     await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
     await captureScene(page, 'collection-filter-designers');
     await page.getByRole('searchbox', { name: 'Search designers' }).fill('nobody');
   },
+);
+
+definePhoneScene('collection-filter-empty', { scarves: [{ designName: 'Syncope' }] }, (page) =>
+  openSheet(page, 'Filter by designer'),
 );
 
 definePhoneScene('collection-selection-undo', PREMIUM_DEVICE, async (page) => {

@@ -1,5 +1,6 @@
 import { signIn } from '../../e2e/phone/accountActions';
 import { patchStoredEntries, selectView } from '../../e2e/phone/collectionControls';
+import { getInput } from '../../e2e/phone/editor';
 import { openPreview, openTab, pressButton, pullDown, runDevAction } from '../../e2e/phone/preview';
 import { createTestEmail } from '../../runner/testBackend';
 import { captureScene, definePhoneScene } from '../phoneScene';
@@ -50,6 +51,16 @@ definePhoneScene(
     await captureScene(page, 'collection-list-longest-text');
     await pressButton(page, /^Les Très Riches/);
     await captureScene(page, 'detail-longest-text');
+    await pressButton(page, 'Enlarge photograph 1 of 10');
+    await page.getByRole('radio', { name: 'Photograph 6' }).click();
+    await captureScene(page, 'photo-viewer-ten-photos');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Edit');
+    await getInput(page, 'Design name').fill(`${LONGEST_SCARF.designName} Jardin`);
+    await pressButton(page, 'Save');
+    await captureScene(page, 'editor-longest-text');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Discard');
     await scrollToFootnote(page);
     await captureScene(page, 'detail-longest-text-scrolled');
     await pressButton(page, 'Back');
@@ -57,14 +68,32 @@ definePhoneScene(
   },
 );
 
-definePhoneScene('detail-downloading', { sampleCount: 2 }, async (page) => {
+definePhoneScene('editor-downloading', { sampleCount: 2 }, async (page) => {
   await patchStoredEntries(page, { photo: { fileName: null, thumbnailFileName: null } });
   await captureScene(page, 'collection-downloading');
   await pressButton(page, 'Carte du Ciel d’Hiver');
-  await page.getByText('hasn’t downloaded yet').first().waitFor();
+  await captureScene(page, 'detail-downloading');
+  await pressButton(page, 'Lookbook');
+  await captureScene(page, 'lookbook-downloading');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit');
+});
+
+definePhoneScene('photo-viewer-missing-file', { sampleCount: 1 }, async (page) => {
+  await patchStoredEntries(page, { photo: { fileName: 'missing.jpg', thumbnailFileName: null } });
+  await pressButton(page, 'Carte du Ciel d’Hiver');
+  await captureScene(page, 'detail-missing-file');
+  await pressButton(page, 'Enlarge photograph 1 of 3');
 });
 
 definePhoneScene('recently-deleted-empty', {}, openRecentlyDeleted);
+
+definePhoneScene('recently-deleted-longest-text', { scarves: [LONGEST_SCARF] }, async (page) => {
+  await pressButton(page, /^Les Très Riches/);
+  await pressButton(page, 'Delete scarf');
+  await pressButton(page, 'Delete');
+  await openRecentlyDeleted(page);
+});
 
 definePhoneScene('detail-locked', { sampleCount: 3 }, async (page) => {
   const newerScarves = Array(10).fill({ designName: 'Syncope', acquiredOn: '2026-01-01' });

@@ -62,7 +62,17 @@ definePhoneScene('editor-camera-review', {}, async (page) => {
   await pressButton(page, 'Take the photo');
 });
 
-definePhoneScene('editor-importing', { sampleCount: 12 }, async (page) => {
+definePhoneScene('editor-camera-unavailable', {}, async (page) => {
+  await page.evaluate(() => {
+    window.devDevice.services.Viewfinder = ({ onError }) => void setTimeout(onError);
+  });
+  await pressButton(page, 'Add a scarf');
+  await pressButton(page, 'Add photo');
+  await pressButton(page, 'Take a photo');
+  await page.getByText('The camera couldn’t start').waitFor();
+});
+
+definePhoneScene('editor-saving', { sampleCount: 12 }, async (page) => {
   await pressButton(page, 'Add a scarf');
   await getInput(page, 'Design name').fill('coeur de pivoine');
   await getInput(page, 'Designer').click();
@@ -75,6 +85,8 @@ definePhoneScene('editor-importing', { sampleCount: 12 }, async (page) => {
     window.devDevice.services.photoEncoder.encodePhoto = () => new Promise(() => undefined);
   });
   await pickPhotos(page, ['rose-des-vents', 'syncope-no-7'].map(getSamplePhotoPath));
+  await captureScene(page, 'editor-importing');
+  await pressButton(page, 'Save');
 });
 
 definePhoneScene(
