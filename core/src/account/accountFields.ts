@@ -1,4 +1,5 @@
-import { formatNumber, type DisplayField } from '../scarf/labels';
+import { formatNumber } from '../content/counts';
+import type { DisplayField } from '../scarf/labels';
 import { getLivePhotos } from '../scarf/photos';
 import type { ScarfEntry } from '../scarf/schema';
 import type { SyncState } from '../store/syncStore';

@@ -1,8 +1,8 @@
 import type { SignOutReason } from './accountStorage';
 import type { OwnerConflict } from './ownerConflict';
 import { getBackendErrorReason } from '../backend/BackendError';
+import { formatCount, formatScarfCount } from '../content/counts';
 import type { TitledMessage } from '../content/titledMessage';
-import { formatCount, formatScarfCount } from '../scarf/labels';
 import type { CoreServices } from '../services';
 
 export const SIGN_OUT_TITLE = 'Sign out?';

@@ -1,4 +1,4 @@
-import { formatCount } from '../scarf/labels';
+import { formatCount } from '../content/counts';
 
 export const SIGN_IN_TEXT = {
   emailPlaceholder: 'you@example.com',

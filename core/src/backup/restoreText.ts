@@ -1,12 +1,13 @@
 import type { RestoreCounts } from './applyBackup';
 import { BackupError, type BackupErrorReason } from './BackupError';
 import type { RestoreTaskName, VerifiedStep } from './restoreStore';
+import { formatCount, formatNumber, formatScarfCount } from '../content/counts';
 import type { TitledMessage } from '../content/titledMessage';
 import { UNREADABLE_FILE_TEXT } from '../import/fileErrorText';
 import { formatProgress } from '../import/resultText';
 import type { RunningTask } from '../import/taskRunner';
 import { formatTimestampDate } from '../scarf/dates';
-import { formatCount, formatNumber, formatScarfCount, type DisplayField } from '../scarf/labels';
+import type { DisplayField } from '../scarf/labels';
 
 const ERROR_TEXT: Record<BackupErrorReason, TitledMessage> = {
   'not-a-backup': {

@@ -1,4 +1,4 @@
-import { formatCount } from '../scarf/labels';
+import { formatCount } from '../content/counts';
 import type { ScarfEntry } from '../scarf/schema';
 
 export const FREE_SCARF_LIMIT = 10;

@@ -1,5 +1,5 @@
+import { formatCount } from '../content/counts';
 import type { EntryChanges } from '../db/repository';
-import { formatCount } from '../scarf/labels';
 import type { Scarf, ScarfEntry, StoredEntry } from '../scarf/schema';
 
 export const RETENTION_DAYS = 30;

@@ -1,4 +1,4 @@
-import { formatNumber } from '../scarf/labels';
+import { formatNumber } from '../content/counts';
 import type { ScarfEntry } from '../scarf/schema';
 
 /** Null outside selection mode. */

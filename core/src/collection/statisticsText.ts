@@ -1,6 +1,6 @@
 import type { CollectionStatistics, YearCount } from './statistics';
 import { getMaxCount } from './statisticsBreakdowns';
-import { formatNumber, formatScarfCount } from '../scarf/labels';
+import { formatNumber, formatScarfCount } from '../content/counts';
 
 export const SPEND_TITLE = 'Total spend';
 export const ACQUISITIONS_TITLE = 'Acquisitions per year';

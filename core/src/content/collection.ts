@@ -1,7 +1,7 @@
+import { formatNumber, formatScarfCount } from './counts';
 import type { TitledMessage } from './titledMessage';
 import { RETENTION_DAYS } from '../collection/recentlyDeleted';
 import { SORT_ORDER_LABELS, type SortOrder } from '../collection/sort';
-import { formatNumber, formatScarfCount } from '../scarf/labels';
 import type { ScarfEntry } from '../scarf/schema';
 
 export const EMPTY_COLLECTION_TITLE = 'Add your first scarf';

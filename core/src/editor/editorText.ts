@@ -1,6 +1,6 @@
 import type { EditorState } from './editorStore';
 import type { PhotoFailure } from './importPhoto';
-import { formatCount } from '../scarf/labels';
+import { formatCount } from '../content/counts';
 import { MAX_PHOTO_COUNT } from '../scarf/photos';
 
 export const SAVE_FAILURE_TEXT = {

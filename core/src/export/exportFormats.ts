@@ -1,5 +1,5 @@
+import { formatPosition } from '../content/counts';
 import { toCalendarDate } from '../scarf/dates';
-import { formatPosition } from '../scarf/labels';
 import type { TaskProgress } from '../utils/timeSlices';
 
 /** `uti` is the Uniform Type Identifier that iOS uses in place of `mimeType`. */

@@ -1,8 +1,8 @@
 import { CsvFileError } from './CsvFileError';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './readCsvRows';
 import { MAX_COLUMN_COUNT } from './table';
+import { formatNumber } from '../content/counts';
 import type { TitledMessage } from '../content/titledMessage';
-import { formatNumber } from '../scarf/labels';
 
 export const UNREADABLE_FILE_TEXT: TitledMessage = {
   title: 'That file couldn’t be opened',

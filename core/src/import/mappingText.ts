@@ -2,9 +2,9 @@ import { listDateOrders, parseDateCell, type DateOrder } from './cells/dateCell'
 import { matchHeader } from './headers';
 import { findColumn, type ColumnTarget, type Mapping } from './mapping';
 import type { CsvColumn, CsvTable } from './table';
+import { formatCount } from '../content/counts';
 import { CSV_COLUMN_NAMES, CSV_HEADERS } from '../export/csvColumns';
 import { formatCalendarDate } from '../scarf/dates';
-import { formatCount } from '../scarf/labels';
 
 const SAMPLE_COUNT = 3;
 const SAMPLED_VALUE_COUNT = 50;

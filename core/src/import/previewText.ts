@@ -2,16 +2,10 @@ import type { ImportRow, RowProblem } from './convertRow';
 import type { RowGroupName, RowGroups } from './groupRows';
 import { formatExcerpts } from './mappingText';
 import { FREE_SCARF_LIMIT } from '../collection/freeLimit';
+import { formatCount, formatNumber, formatScarfCount } from '../content/counts';
 import type { TitledMessage } from '../content/titledMessage';
 import { MAX_DESIGN_NAME_LENGTH, MAX_NOTES_LENGTH } from '../scarf/fields';
-import {
-  formatCount,
-  formatNumber,
-  formatScarfCount,
-  getAcquisitionFields,
-  getDesignFields,
-  type DisplayField,
-} from '../scarf/labels';
+import { getAcquisitionFields, getDesignFields, type DisplayField } from '../scarf/labels';
 
 const MAX_QUOTED_CELL_COUNT = 12;
 

@@ -2,8 +2,8 @@ import type { RowGroups } from './groupRows';
 import type { ImportTaskName, ResultStep } from './importState';
 import type { RunningTask } from './taskRunner';
 import { ACTION_LABELS } from '../content/actionLabels';
+import { formatCount, formatNumber, formatScarfCount } from '../content/counts';
 import type { TitledMessage } from '../content/titledMessage';
-import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
 import type { TaskProgress } from '../utils/timeSlices';
 
 const MAX_LISTED_ROW_COUNT = 8;

@@ -11,8 +11,8 @@ import {
   type ScarfFields,
 } from './fields';
 import { FORM_FIELD_NAMES, type FormFieldName, type ScarfFormValues } from './formValues';
-import { formatNumber } from './labels';
 import { formatPriceInput, getMaxPriceDecimals, parsePrice } from './money';
+import { formatNumber } from '../content/counts';
 import type { CoreServices } from '../services';
 import { normalizeDigits } from '../utils/normalizeDigits';
 

@@ -1,7 +1,7 @@
 import { hasRefusedRecord, hasUnacknowledgedRecord, needsUpload } from './backlog';
 import type { SyncActivity, SyncFailure, SyncProgress } from './syncActivity';
 import { formatShortSyncTime, type TimeContext } from './syncText';
-import { formatCount, formatNumber, formatScarfCount } from '../scarf/labels';
+import { formatCount, formatNumber, formatScarfCount } from '../content/counts';
 import type { ScarfEntry } from '../scarf/schema';
 import type { AccountState } from '../store/accountStore';
 import type { SyncState } from '../store/syncStore';

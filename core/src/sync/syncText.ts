@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Backlog } from './backlog';
 import type { SyncFailure } from './syncActivity';
+import { formatCount, formatScarfCount } from '../content/counts';
 import { toEnglishLocale } from '../scarf/dates';
-import { formatCount, formatScarfCount } from '../scarf/labels';
 import { memoizeByText } from '../utils/memoize';
 
 export interface TimeContext {

@@ -1,6 +1,6 @@
 import { SIGN_OUT_NOTICES } from '@silkfold/core/account/accountText';
 import { SIGN_IN_TEXT } from '@silkfold/core/account/signInText';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatScarfCount } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { SIGN_OUT_TITLE } from '@silkfold/core/account/accountText';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
-import { formatCount } from '@silkfold/core/scarf/labels';
+import { formatCount } from '@silkfold/core/content/counts';
 import type { ReactNode } from 'react';
 
 import { useAccountAction } from './useAccountAction';

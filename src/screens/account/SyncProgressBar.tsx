@@ -1,4 +1,4 @@
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import type { SyncProgress } from '@silkfold/core/sync/syncActivity';
 import type { ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
+import { formatCount } from '@silkfold/core/content/counts';
 import { EXPORT_FAILURE_TITLE } from '@silkfold/core/export/exportFormats';
 import { formatCoverCount } from '@silkfold/core/export/pdf/covers';
-import { formatCount } from '@silkfold/core/scarf/labels';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import { isMissingFile } from '@silkfold/core/sync/backlog';
 import type { ReactNode } from 'react';

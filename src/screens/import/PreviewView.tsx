@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { formatNumber } from '@silkfold/core/content/counts';
 import type { ImportRow } from '@silkfold/core/import/convertRow';
 import {
   getInitialGroupName,
@@ -8,7 +9,6 @@ import {
 } from '@silkfold/core/import/groupRows';
 import type { ImportState, PreviewStep } from '@silkfold/core/import/importState';
 import { getImportLabel, getSkipWarning, ROW_GROUP_TEXT } from '@silkfold/core/import/previewText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { SPACING, type ColorName } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { formatPosition } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/content/counts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

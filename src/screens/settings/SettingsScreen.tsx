@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RECENTLY_DELETED_TITLE } from '@silkfold/core/content/collection';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { APPEARANCE_OPTIONS, SETTING_LABELS } from '@silkfold/core/content/settings';
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { getCurrencySymbol } from '@silkfold/core/scarf/money';
 import type { Settings } from '@silkfold/core/store/settingsStore';
 import { useState, type ReactNode } from 'react';

@@ -5,7 +5,7 @@ import {
   describeAcquisitions,
   formatChartCaption,
 } from '@silkfold/core/collection/statisticsText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

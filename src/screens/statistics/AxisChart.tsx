@@ -1,5 +1,5 @@
 import { getCountAxis, getTickStep } from '@silkfold/core/collection/statisticsChart';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { SPACING, TYPE_SCALE } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

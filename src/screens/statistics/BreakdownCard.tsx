@@ -5,7 +5,8 @@ import {
   type BreakdownRow,
 } from '@silkfold/core/collection/statisticsBreakdowns';
 import { BREAKDOWN_TEXT, type BreakdownName } from '@silkfold/core/collection/statisticsText';
-import { formatCount, NOT_RECORDED_LABEL } from '@silkfold/core/scarf/labels';
+import { formatCount } from '@silkfold/core/content/counts';
+import { NOT_RECORDED_LABEL } from '@silkfold/core/scarf/labels';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

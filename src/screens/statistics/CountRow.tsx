@@ -1,5 +1,5 @@
 import { describeCount } from '@silkfold/core/collection/statisticsText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { RADII, SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { getMaxCount } from '@silkfold/core/collection/statisticsBreakdowns';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { StatusRow } from '@silkfold/core/collection/statisticsBreakdowns';
 import { describeCount } from '@silkfold/core/collection/statisticsText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -4,7 +4,7 @@ import {
   formatWantCount,
   SPEND_TITLE,
 } from '@silkfold/core/collection/statisticsText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { formatPrice } from '@silkfold/core/scarf/money';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { splitIntoBatches } from '@silkfold/core/utils/batches';

@@ -1,5 +1,5 @@
 import type { CataloguePage } from './markup';
-import { formatCount } from '../../scarf/labels';
+import { formatCount } from '../../content/counts';
 import { getCoverPhoto } from '../../scarf/photos';
 
 /** About 170 pixels per inch at the largest printed size. */

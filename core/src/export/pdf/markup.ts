@@ -1,8 +1,9 @@
 import { computePageLayout, type PageLayout } from './pageLayout';
 import { getPaperSize, type PaperSize } from './paperSize';
 import { createPageStyleSheet, createPaperRule } from './styleSheet';
+import { formatNumber } from '../../content/counts';
 import { formatTimestampDate } from '../../scarf/dates';
-import { formatNumber, NOT_RECORDED_LABEL, type DisplayField } from '../../scarf/labels';
+import { NOT_RECORDED_LABEL, type DisplayField } from '../../scarf/labels';
 import { getCoverPhoto } from '../../scarf/photos';
 import type { ScarfEntry } from '../../scarf/schema';
 import type { CoreServices } from '../../services';

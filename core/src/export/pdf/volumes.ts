@@ -1,5 +1,5 @@
 import type { CataloguePage } from './markup';
-import { formatNumber } from '../../scarf/labels';
+import { formatNumber } from '../../content/counts';
 import type { ScarfEntry } from '../../scarf/schema';
 import { createExportName } from '../exportFormats';
 

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { getFilterOptions, type FilterOption } from '@silkfold/core/collection/filterOptions';
 import type { FilterField } from '@silkfold/core/collection/filters';
 import { normalizeSearchText } from '@silkfold/core/collection/search';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatScarfCount } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';

@@ -5,7 +5,7 @@ import {
   FILTER_FIELDS,
   type FilterField,
 } from '@silkfold/core/collection/filters';
-import { formatCount } from '@silkfold/core/scarf/labels';
+import { formatCount } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

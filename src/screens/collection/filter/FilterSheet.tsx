@@ -1,7 +1,7 @@
 import { getFilterOptions } from '@silkfold/core/collection/filterOptions';
 import { FILTER_FIELD_LABELS, filterEntries } from '@silkfold/core/collection/filters';
 import { searchEntries } from '@silkfold/core/collection/search';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatScarfCount } from '@silkfold/core/content/counts';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import { countSelectedFilters, EMPTY_FILTERS } from '@silkfold/core/collection/filters';
 import { formatFilterButtonLabel } from '@silkfold/core/content/collection';
-import { formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatScarfCount } from '@silkfold/core/content/counts';
 import { close, optionsOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 

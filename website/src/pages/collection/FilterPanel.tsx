@@ -5,7 +5,7 @@ import {
   toggleFilterValue,
   type FilterField,
 } from '@silkfold/core/collection/filters';
-import { formatCount, formatNumber } from '@silkfold/core/scarf/labels';
+import { formatCount, formatNumber } from '@silkfold/core/content/counts';
 import { useState, type ReactElement } from 'react';
 
 import styles from './FilterPanel.module.css';

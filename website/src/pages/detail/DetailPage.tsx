@@ -1,4 +1,4 @@
-import { formatPosition } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/content/counts';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import type { ReactElement } from 'react';

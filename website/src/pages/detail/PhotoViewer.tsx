@@ -1,5 +1,5 @@
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
-import { formatPosition } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/content/counts';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { imagesOutline } from 'ionicons/icons';

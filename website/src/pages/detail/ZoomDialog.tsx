@@ -1,4 +1,4 @@
-import { formatPosition } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/content/counts';
 import { getLivePhotos } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { add, close, remove } from 'ionicons/icons';

@@ -1,8 +1,8 @@
+import { formatCount } from '@silkfold/core/content/counts';
 import { CSV_HEADERS } from '@silkfold/core/export/csvColumns';
 import type { CataloguePage } from '@silkfold/core/export/pdf/markup';
 import { getPaperSize } from '@silkfold/core/export/pdf/paperSize';
 import { listVolumePages, type Volume } from '@silkfold/core/export/pdf/volumes';
-import { formatCount } from '@silkfold/core/scarf/labels';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { PhotoImage, ScarfEntry } from '@silkfold/core/scarf/schema';
 import { useEffect, useRef, type ReactElement } from 'react';

@@ -1,8 +1,8 @@
+import { formatNumber } from '@silkfold/core/content/counts';
 import { getFileErrorText } from '@silkfold/core/import/fileErrorText';
 import type { ImportStep } from '@silkfold/core/import/importState';
 import type { ReadableFile } from '@silkfold/core/import/readableFile';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '@silkfold/core/import/readCsvRows';
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { clsx } from 'clsx';
 import {
   archiveOutline,

@@ -1,4 +1,5 @@
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import type { ImportRow } from '@silkfold/core/import/convertRow';
 import { getInitialGroupName, ROW_GROUP_NAMES } from '@silkfold/core/import/groupRows';
 import type { ImportState, PreviewStep } from '@silkfold/core/import/importState';
@@ -9,7 +10,6 @@ import {
   getSkipWarning,
   ROW_GROUP_TEXT,
 } from '@silkfold/core/import/previewText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
 import { clsx } from 'clsx';
 import { lockClosedOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';

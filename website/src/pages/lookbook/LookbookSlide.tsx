@@ -1,5 +1,6 @@
 import { formatLockedCount } from '@silkfold/core/collection/freeLimit';
-import { formatByline, formatPosition } from '@silkfold/core/scarf/labels';
+import { formatPosition } from '@silkfold/core/content/counts';
+import { formatByline } from '@silkfold/core/scarf/labels';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { ScarfEntry } from '@silkfold/core/scarf/schema';
 import { clsx } from 'clsx';

@@ -6,7 +6,7 @@ import {
   describeCount,
   formatChartCaption,
 } from '@silkfold/core/collection/statisticsText';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 

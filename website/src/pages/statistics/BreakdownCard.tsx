@@ -4,7 +4,8 @@ import {
   type Breakdown,
 } from '@silkfold/core/collection/statisticsBreakdowns';
 import { BREAKDOWN_TEXT, type BreakdownName } from '@silkfold/core/collection/statisticsText';
-import { formatCount, formatNumber, NOT_RECORDED_LABEL } from '@silkfold/core/scarf/labels';
+import { formatCount, formatNumber } from '@silkfold/core/content/counts';
+import { NOT_RECORDED_LABEL } from '@silkfold/core/scarf/labels';
 import { clsx } from 'clsx';
 import { chevronDown, chevronUp } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';

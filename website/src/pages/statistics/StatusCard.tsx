@@ -1,5 +1,5 @@
 import type { StatusRow } from '@silkfold/core/collection/statisticsBreakdowns';
-import { formatNumber } from '@silkfold/core/scarf/labels';
+import { formatNumber } from '@silkfold/core/content/counts';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 

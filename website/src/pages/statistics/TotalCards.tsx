@@ -4,7 +4,7 @@ import {
   formatWantCount,
   SPEND_TITLE,
 } from '@silkfold/core/collection/statisticsText';
-import { formatNumber, formatScarfCount } from '@silkfold/core/scarf/labels';
+import { formatNumber, formatScarfCount } from '@silkfold/core/content/counts';
 import { formatPrice } from '@silkfold/core/scarf/money';
 import type { ReactElement } from 'react';
 
