@@ -18,6 +18,7 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    setupFilesAfterEnv: ['<rootDir>/test/setup/collectGarbage.ts'],
     transform: { '\\.[jt]sx?$': '<rootDir>/test/setup/nodeTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ESM_PACKAGES.join('|')})/)`],
   };

@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import './collectGarbage';
+
 // Reanimated enumerates the prototype of the react-native exports, which loads the missing DevMenu module.
 Object.setPrototypeOf(jest.requireActual('react-native'), {});
 
