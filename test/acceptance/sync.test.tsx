@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createConnectedServices,
@@ -6,20 +6,22 @@ import {
   renderSignedInApp,
   signIn,
 } from '../utils/accountActions';
-import { enterText, openTab, pressButton, restartApp } from '../utils/renderApp';
+import { getCardNames } from '../utils/collectionScreen';
+import { openEditor } from '../utils/editorActions';
+import { advanceTime, enterText, openTab, pressButton, restartApp } from '../utils/renderApp';
 import { createTestEntries, storeTestEntries } from '../utils/testEntries';
 
 async function renameScarf(designName, newDesignName) {
   await openTab('Collection');
-  await pressButton(designName);
-  await pressButton('Edit');
+  await openEditor(designName);
   await enterText('Design name', newDesignName);
   await pressButton('Save');
   await pressButton('Back');
 }
 
-async function findDesignNames() {
-  return (await screen.findAllByTestId('scarf-card')).map((card) => card.props.accessibilityLabel);
+async function findCardNames() {
+  await screen.findAllByTestId('scarf-card');
+  return getCardNames();
 }
 
 test('check 7: a guest’s 3 scarves remain after sign-in, and show as synced on a second device after pull-down', async () => {
@@ -30,7 +32,7 @@ test('check 7: a guest’s 3 scarves remain after sign-in, and show as synced on
 
   await signIn(server);
   await openTab('Collection');
-  expect(await findDesignNames()).toEqual(['Scarf 1', 'Scarf 2', 'Scarf 3']);
+  expect(await findCardNames()).toEqual(['Scarf 1', 'Scarf 2', 'Scarf 3']);
 
   // Launching offline leaves the pull-down as the only sync that can bring the scarves.
   secondDevice.backend.isOffline = true;
@@ -40,7 +42,7 @@ test('check 7: a guest’s 3 scarves remain after sign-in, and show as synced on
   await pullDownCollection();
 
   expect(screen.getByRole('button', { name: /^Synced/ })).toBeOnTheScreen();
-  expect(await findDesignNames()).toEqual(['Scarf 1', 'Scarf 2', 'Scarf 3']);
+  expect(await findCardNames()).toEqual(['Scarf 1', 'Scarf 2', 'Scarf 3']);
   await pressButton('Scarf 1');
   expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
@@ -68,7 +70,7 @@ test('check 9: the later of two devices’ edits wins on both', async () => {
   });
   firstDevice.backend.isOffline = true;
   await renameScarf('Scarf 1', 'Earlier edit');
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await advanceTime(1_000);
   const secondDevice = createConnectedServices(server);
   await restartApp(secondDevice);
   await signIn(server);
@@ -78,9 +80,9 @@ test('check 9: the later of two devices’ edits wins on both', async () => {
   firstDevice.backend.isOffline = false;
   await restartApp(firstDevice);
   await pullDownCollection();
-  expect(await findDesignNames()).toEqual(['Later edit']);
+  expect(await findCardNames()).toEqual(['Later edit']);
 
   await restartApp(secondDevice);
   await pullDownCollection();
-  expect(await findDesignNames()).toEqual(['Later edit']);
+  expect(await findCardNames()).toEqual(['Later edit']);
 });

@@ -1,6 +1,7 @@
 import { COLORS } from '@silkfold/core/theme/tokens';
 import { execFileSync } from 'node:child_process';
 
+import { OFFLINE_ENVIRONMENT } from '../../dev/backend/config';
 import packageManifest from '../../package.json';
 
 const config = JSON.parse(
@@ -9,7 +10,7 @@ const config = JSON.parse(
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
     {
       encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     },
   ),
 );

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   openEditor,
@@ -8,7 +8,7 @@ import {
   saveScarfAs,
 } from '../utils/editorActions';
 import { createSourceImages } from '../utils/openTestEditor';
-import { enterText, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../utils/renderApp';
 import { createTestEntries, createTestEntry } from '../utils/testEntries';
 
 it('stores every field', async () => {
@@ -76,7 +76,7 @@ it('makes one scarf with one storage write on a double tap of Save', async () =>
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   expect(services.storage.writtenKeys).toEqual([expect.stringMatching(/^scarf:/)]);
   expect(await readStoredEntries(services)).toHaveLength(1);

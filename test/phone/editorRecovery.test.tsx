@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import {
@@ -9,12 +9,8 @@ import {
   saveScarfAs,
 } from '../utils/editorActions';
 import { createSourceImages } from '../utils/openTestEditor';
-import { enterText, pressButton, renderApp, restartApp } from '../utils/renderApp';
+import { advanceTime, enterText, pressButton, renderApp, restartApp } from '../utils/renderApp';
 import { createTestEntries, createTestEntry } from '../utils/testEntries';
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Relaunches on a copy of the storage, so that nothing written while unmounting counts. */
 async function killAndRelaunch(services) {
@@ -52,6 +48,22 @@ it('applies a reopened edit to the same scarf', async () => {
 
   expect(await readStoredEntries(relaunchedServices)).toMatchObject([
     { id: entry.id, scarf: { year: 1974 } },
+  ]);
+});
+
+it('makes one scarf of a form that was killed just after its save was stored', async () => {
+  const services = await openNewScarf();
+  await pickImages(services, createSourceImages(1));
+  jest
+    .spyOn(services.storage, 'removeItems')
+    .mockRejectedValue(new Error('The process was killed'));
+  await saveScarfAs('Rose');
+
+  const relaunchedServices = await killAndRelaunch(services);
+  await saveScarfAs('Rose');
+
+  expect(await readStoredEntries(relaunchedServices)).toMatchObject([
+    { scarf: { designName: 'Rose' }, photos: [{ deletedAt: null }] },
   ]);
 });
 

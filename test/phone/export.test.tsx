@@ -4,7 +4,14 @@ import { unzipSync } from 'fflate';
 import { renderGuestApp, renderSignedInApp, signIn } from '../utils/accountActions';
 import { openExport, runExport } from '../utils/exportActions';
 import { readPdfPages } from '../utils/readPdfPages';
-import { enterText, openTab, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../utils/renderApp';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../utils/testEntries';
 
 function createIllustratedEntry(photo = createTestPhoto()) {
@@ -24,7 +31,7 @@ async function startPausedExport() {
 
   async function resumeExport() {
     resolveCover('data:,');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
   }
 
   return { ...services, resumeExport };
@@ -109,7 +116,7 @@ it.each([
 
 it('fetches a missing cover through Download now', async () => {
   const { server } = await renderSignedInApp({ entries: [createIllustratedEntry()] });
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
   await screen.unmountAsync();
   const { services } = await renderGuestApp({ server, isPremium: true });
   services.photoFiles.isDiskFull = true;

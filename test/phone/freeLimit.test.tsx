@@ -1,5 +1,5 @@
 import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
 import {
@@ -8,7 +8,14 @@ import {
   renderSyncedApp,
   searchCollection,
 } from '../utils/collectionScreen';
-import { enterText, openTab, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../utils/renderApp';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../utils/testEntries';
 
 function findLockedHeading() {
@@ -149,7 +156,7 @@ describe('when Premium expires', () => {
   it('says that every scarf is still saved, and shows the first ten', async () => {
     await renderPremiumApp();
 
-    await act(() => jest.advanceTimersByTimeAsync(VALIDITY_MS));
+    await advanceTime(VALIDITY_MS);
 
     expect(screen.getByText('Premium has ended')).toBeOnTheScreen();
     expect(screen.getByText('10 of 12 scarves')).toBeOnTheScreen();
@@ -159,7 +166,7 @@ describe('when Premium expires', () => {
     await renderPremiumApp();
     await pressButton('Scarf 12');
 
-    await act(() => jest.advanceTimersByTimeAsync(VALIDITY_MS));
+    await advanceTime(VALIDITY_MS);
 
     expect(await findLockedHeading()).toBeOnTheScreen();
     expect(queryAllMentions('Scarf 12')).toHaveLength(0);

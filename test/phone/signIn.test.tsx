@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { EMAIL, enterCode, renderGuestApp, sendCode } from '../utils/accountActions';
-import { openTab, pressButton, renderApp } from '../utils/renderApp';
+import { advanceTime, openTab, pressButton, renderApp } from '../utils/renderApp';
 
 const MINUTE_MS = 60_000;
 const WRONG_CODE = '000000';
@@ -10,10 +10,6 @@ async function renderCodeEntry() {
   const app = await renderGuestApp();
   await sendCode();
   return { ...app, code: app.server.getLatestCode(EMAIL) };
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function findSignedInAccount() {

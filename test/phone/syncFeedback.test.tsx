@@ -6,7 +6,7 @@ import { createFakeAppServices } from '../fakes/createFakeAppServices';
 import { createFakeBackend } from '../fakes/createFakeBackend';
 import { createFakeServer } from '../fakes/createFakeServer';
 import { pullDownCollection, renderGuestApp, renderSignedInApp } from '../utils/accountActions';
-import { enterText, pressButton, renderApp, restartApp } from '../utils/renderApp';
+import { advanceTime, enterText, pressButton, renderApp, restartApp } from '../utils/renderApp';
 
 it('does not load the backend for a guest before Send code', async () => {
   const loadBackend = jest.fn(async () => createFakeBackend(createFakeServer()));
@@ -17,7 +17,7 @@ it('does not load the backend for a guest before Send code', async () => {
   await pressButton('Save');
   await pressButton('Back');
   await act(async () => services.appEvents.emitResume());
-  await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+  await advanceTime(10 * 60_000);
   await pullDownCollection();
   await pressButton('Sign in');
   await enterText('Email', 'ada@example.com');

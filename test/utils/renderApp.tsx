@@ -1,5 +1,5 @@
 import { createEntitlementStore } from '@silkfold/core/store/entitlementStore';
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { storeTestEntries } from './testEntries';
@@ -22,6 +22,10 @@ export async function renderApp({
 export async function restartApp(services) {
   await screen.unmountAsync();
   await renderAsync(<App services={services} />);
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export async function pressControl(role, name) {

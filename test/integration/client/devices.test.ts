@@ -4,10 +4,10 @@ import { deriveRecoveryId } from '@silkfold/core/scarf/recoveryId';
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 
-import { createEmulatorDevice, createSignedInEmulatorDevice, waitForSync } from './emulatorDevice';
+import { createEmulatorDevice, createSignedInEmulatorDevice } from './emulatorDevice';
 import { devSwitches } from '../../../dev/controls/devSwitches';
 import { purgeScarf } from '../../../functions/src/purge/expiredScarves';
-import { DAY_MS, syncInOrder } from '../../node/sync/testDevice';
+import { DAY_MS, syncInOrder, waitForSync } from '../../node/sync/testDevice';
 import { closeAdminApp, getAdminAuth, getAdminFirestore } from '../../runner/admin';
 import { createTestEmail } from '../../runner/testBackend';
 import { createTestEntries } from '../../utils/testEntries';

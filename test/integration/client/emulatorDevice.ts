@@ -35,12 +35,3 @@ export async function createSignedInEmulatorDevice(email, options) {
   await device.signIn(email);
   return device;
 }
-
-/** Resolves when the sync in progress has transferred its photos, without starting another. */
-export function waitForSync(device) {
-  return new Promise((resolve) => {
-    device.stores.sync.subscribe((state, previousState) => {
-      if (previousState.isTransferringPhotos && !state.isTransferringPhotos) resolve();
-    });
-  });
-}

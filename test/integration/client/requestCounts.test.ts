@@ -1,7 +1,8 @@
 import { createAccountStorage } from '@silkfold/core/account/accountStorage';
 import { CURSOR_OVERLAP_MS } from '@silkfold/core/sync/pull';
 
-import { createEmulatorDevice, waitForSync } from './emulatorDevice';
+import { createEmulatorDevice } from './emulatorDevice';
+import { waitForSync } from '../../node/sync/testDevice';
 import { BACKEND_PORTS, createTestEmail } from '../../runner/testBackend';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../../utils/testEntries';
 

@@ -4,6 +4,7 @@ import {
   createSyncedDevices,
   createTestServer,
   recordRequests,
+  waitForSync,
 } from './testDevice';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../../utils/testEntries';
 
@@ -20,13 +21,7 @@ async function measureFirstSync(device) {
     updateSizes.push(changes.size);
     photoUpdateCount += Number(device.syncState.isTransferringPhotos);
   });
-  const syncEnd = new Promise((resolve) => {
-    device.stores.sync.subscribe((state, previousState) => {
-      if (previousState.isTransferringPhotos && !state.isTransferringPhotos) resolve();
-    });
-  });
-  await device.enterCode();
-  await syncEnd;
+  await Promise.all([waitForSync(device), device.enterCode()]);
   const requests = device.backend.requests.filter((name) => !name.endsWith('Code'));
   return {
     requests,

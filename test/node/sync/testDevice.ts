@@ -184,6 +184,15 @@ export async function syncInOrder(...devices) {
   for (const device of devices) await device.sync();
 }
 
+/** Resolves when the sync in progress has transferred its photos, without starting another. */
+export function waitForSync(device) {
+  return new Promise((resolve) => {
+    device.stores.sync.subscribe((state, previousState) => {
+      if (previousState.isTransferringPhotos && !state.isTransferringPhotos) resolve();
+    });
+  });
+}
+
 /** Deletes the scarf on `device`, and runs the server's purge 31 days later. */
 export async function deleteAndPurgeScarf(device, scarfId) {
   const { server } = device.services;
