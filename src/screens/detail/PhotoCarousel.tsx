@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
+import { formatPosition } from '@silkfold/core/content/counts';
 import { fitPhotoFrame } from '@silkfold/core/scarf/photos';
 import type { Photo } from '@silkfold/core/scarf/schema';
 import { RADII, SHADOWS, SPACING } from '@silkfold/core/theme/tokens';
@@ -53,7 +55,7 @@ export function PhotoCarousel({ scarfId, photos }: PhotoCarouselProps): ReactNod
         renderItem={({ item: photo, index: photoIndex }) => (
           <View style={[styles.page, { width: pageWidth, height: pageHeight }]}>
             <Touchable
-              aria-label={`Enlarge photograph ${photoIndex + 1} of ${photos.length}`}
+              aria-label={`${ACTION_LABELS.enlargePhoto} ${formatPosition(photoIndex, photos.length)}`}
               style={styles.frame}
               onPress={() => navigation.navigate('PhotoViewer', { scarfId, photoIndex })}
             >
