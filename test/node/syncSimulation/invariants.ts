@@ -48,28 +48,45 @@ export function expectWinningVersions({ server, history, devices }) {
   }
 }
 
-/** Work done after a purged deletion continues under the recovery id, and nothing else returns. */
-export function expectLaterWorkRecovered({ server, history }) {
+/** Returns each tombstone with the winning version of its scarf, and of its recovered copy if it has one. */
+function listPurges({ server, history }) {
+  return listTombstones(server).map((tombstone) => ({
+    tombstone,
+    scarf: history.scarves.get(tombstone.id),
+    recoveredScarf: history.scarves.get(deriveRecoveryId(tombstone.id)),
+  }));
+}
+
+/** An edit made after a purged deletion continues under the recovery id. */
+export function expectLaterEditsRecovered({ server, history }) {
+  const purges = listPurges({ server, history }).filter(({ scarf, tombstone }) =>
+    isNewerVersion(scarf, tombstone),
+  );
+  for (const { scarf, recoveredScarf } of purges) {
+    expect(recoveredScarf?.updatedAt).toBeGreaterThanOrEqual(scarf.updatedAt);
+  }
+}
+
+/** A photo added after a purged deletion continues under its recovery id. */
+export function expectLaterPhotosRecovered({ server, history }) {
   for (const tombstone of listTombstones(server)) {
-    const scarf = history.scarves.get(tombstone.id);
-    const laterPhotos = history
-      .listPhotos(scarf.id)
-      .filter((photo) => isNewerVersion(photo, tombstone));
-    const recoveryId = deriveRecoveryId(scarf.id);
-    const recoveredScarf = history.scarves.get(recoveryId);
-
-    if (isNewerVersion(scarf, tombstone)) {
-      expect(recoveredScarf?.updatedAt).toBeGreaterThanOrEqual(scarf.updatedAt);
-    }
-    if (recoveredScarf)
-      expect(isNewerVersion(history.newestVersions.get(scarf.id), tombstone)).toBe(true);
-
-    const expectedPhotoIds = laterPhotos
+    const expectedPhotoIds = history
+      .listPhotos(tombstone.id)
+      .filter((photo) => isNewerVersion(photo, tombstone))
       .filter((photo) => photo.deletedAt === null && !history.acceptedPhotoIds.has(photo.id))
       .map((photo) => deriveRecoveryId(photo.id));
-    expect(history.listPhotos(recoveryId).map((photo) => photo.id)).toEqual(
+    const recoveredPhotos = history.listPhotos(deriveRecoveryId(tombstone.id));
+    expect(recoveredPhotos.map((photo) => photo.id)).toEqual(
       expect.arrayContaining(expectedPhotoIds),
     );
+  }
+}
+
+/** A purged scarf returns only if it, or one of its photos, changed after the deletion. */
+export function expectOnlyLaterWorkRecovered({ server, history }) {
+  const purges = listPurges({ server, history }).filter(({ recoveredScarf }) => recoveredScarf);
+  for (const { tombstone } of purges) {
+    expect(isNewerVersion(history.newestVersions.get(tombstone.id), tombstone)).toBe(true);
   }
 }
 

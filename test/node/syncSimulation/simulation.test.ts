@@ -2,8 +2,10 @@ import fc from 'fast-check';
 
 import { commandNameArbitrary } from './commands';
 import {
-  expectLaterWorkRecovered,
+  expectLaterEditsRecovered,
+  expectLaterPhotosRecovered,
   expectNothingPending,
+  expectOnlyLaterWorkRecovered,
   expectPhotoBytes,
   expectWinningVersions,
 } from './invariants';
@@ -41,7 +43,9 @@ test(
           expect(result.history.downgradedEntries).toEqual([]);
           expectNothingPending(result);
           expectWinningVersions(result);
-          expectLaterWorkRecovered(result);
+          expectLaterEditsRecovered(result);
+          expectLaterPhotosRecovered(result);
+          expectOnlyLaterWorkRecovered(result);
           expectPhotoBytes(result);
         })
         .afterEach(stopTestDevices),
