@@ -69,7 +69,7 @@ async function readPage(keys: readonly string[]): Promise<StorageItem[]> {
     const pairs = await request;
     return pairs.filter(([, value]) => value !== null).map(([key, value]) => ({ key, value }));
   } catch {
-    // One bad row fails a whole multiGet, so the page is halved until that row stands alone.
+    // One unreadable row fails a whole multiGet, so the page is bisected to isolate that row.
     return keys.length === 1
       ? keys.map((key) => ({ key, value: null }))
       : readItems(keys, Math.ceil(keys.length / 2));

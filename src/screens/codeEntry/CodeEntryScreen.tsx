@@ -29,7 +29,7 @@ export function CodeEntryScreen({ navigation }: RootScreenProps<'CodeEntry'>): R
   const signIn = useSignInStore((state) => state);
   const { error, clearError } = signIn;
   const time = useCurrentTime(LOCK_CHECK_INTERVAL_MS);
-  // The store forgets the address at sign-in, while this screen is still sliding away.
+  // The store resets `email` at sign-in, before this screen's closing transition ends.
   const [email] = useState(signIn.email ?? '');
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
