@@ -28,6 +28,10 @@
       color var(--duration-short);
   }
 
+  label.segment {
+    padding-inline: var(--space-xs);
+  }
+
   .segment:hover,
   .selected {
     color: var(--color-text);
@@ -35,7 +39,10 @@
 
   .selected {
     background: var(--color-surface);
-    box-shadow: 0 1px 3px rgb(30 20 10 / 14%);
+    /* A shadow does not show on a dark track. */
+    box-shadow:
+      0 1px 3px rgb(30 20 10 / 14%),
+      0 0 0 1px light-dark(transparent, var(--color-primary)) inset;
   }
 
   .segment input {
