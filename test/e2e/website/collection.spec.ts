@@ -57,6 +57,14 @@ test.describe('with three scarves', () => {
     ]);
   });
 
+  test('keeps the designer and year in a narrow table', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+
+    await clickLink(page, 'Table');
+
+    await expect(page.getByRole('row', { name: 'Rose des Vents Théophile · 1998' })).toBeVisible();
+  });
+
   test('recovers from a URL whose filter matches nothing', async ({ page }) => {
     await page.goto('/?designer=nobody&sort=unknown&view=unknown');
 
@@ -96,6 +104,17 @@ test.describe('with three scarves', () => {
 
     await expect(getPageHeading(page)).toHaveText('Syncope');
     await expect(page.getByRole('status')).toHaveText('2 of 2');
+  });
+
+  test('focuses the card of the scarf on which the lookbook closes', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Théophile' }).check();
+    await clickLink(page, 'Lookbook');
+    await clickButton(page, 'Next scarf');
+    await expect(getPageHeading(page)).toHaveText('Syncope');
+
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByRole('link', { name: 'Syncope' })).toBeFocused();
   });
 
   test('opens in the default view chosen in Settings', async ({ page }) => {

@@ -132,7 +132,36 @@
     display: none;
   }
 
+  /* The designer and year move below the name. */
+  .row [role='rowheader'] {
+    display: grid;
+    grid-template:
+      'image .' 1fr
+      'image name'
+      'image byline'
+      'image .' 1fr
+      / auto minmax(0, 1fr);
+    row-gap: 0;
+  }
+
+  .image {
+    grid-area: image;
+  }
+
+  .image + * {
+    grid-area: name;
+  }
+
+  .row [role='rowheader']::after {
+    content: attr(data-byline);
+    grid-area: byline;
+    overflow: hidden;
+    font: var(--type-small);
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
   .row [data-column='Status'] {
-    text-align: end;
+    width: auto;
   }
 }

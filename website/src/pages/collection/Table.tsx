@@ -1,5 +1,5 @@
 import type { SortOrder } from '@silkfold/core/collection/sort';
-import { getAcquisitionFields, getDesignFields } from '@silkfold/core/scarf/labels';
+import { formatByline, getAcquisitionFields, getDesignFields } from '@silkfold/core/scarf/labels';
 import { getCoverPhoto } from '@silkfold/core/scarf/photos';
 import type { Scarf, ScarfEntry } from '@silkfold/core/scarf/schema';
 import { clsx } from 'clsx';
@@ -51,7 +51,7 @@ export function Table({ entries, selection }: TableProps): ReactElement {
         className={styles.body}
         renderItem={(entry, index) => (
           <div key={entry.id} role="row" aria-rowindex={index + 2} className={styles.row}>
-            <div role="rowheader" data-column="Name">
+            <div role="rowheader" data-column="Name" data-byline={formatByline(entry.scarf)}>
               <ScarfImage
                 scarfId={entry.id}
                 photo={getCoverPhoto(entry)}

@@ -26,7 +26,7 @@ export function LookbookPage(): ReactElement {
 
   function closeLookbook(): void {
     const pathname = entry && locationState?.isFromDetail ? `/scarves/${entry.id}` : '/';
-    void navigate(appendQuery(pathname));
+    void navigate(appendQuery(pathname), { state: { closedScarfId: entry?.id } });
   }
 
   useShortcuts({ Escape: closeLookbook });
