@@ -11,6 +11,7 @@ import {
   getPageHeading,
   selectScarves,
 } from './utils/actions';
+import { exhaustStorageQuota } from './utils/browserFaults';
 
 const STATUSES = ['keep', 'unsure', 'want', 'keep'];
 const SCARVES = createNumberedScarves(4).map((scarf, index) => ({
@@ -81,11 +82,7 @@ test('leaves a selected scarf unchanged once a filter hides it', async ({ page }
 });
 
 test('reports a change that the browser could not store', async ({ page }) => {
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota has been exceeded', 'QuotaExceededError');
-    };
-  });
+  await exhaustStorageQuota(page);
   await selectScarves(page, ['Scarf 1']);
 
   await changeSelectedStatus(page, 'Rehome');

@@ -32,7 +32,9 @@ export function ErrorPage({ reason }: { reason: ErrorReason }): ReactElement {
   return (
     <EmptyState icon={alertCircleOutline} titleTag="h1" title={title} message={message}>
       <DocumentTitle title={title} />
-      <Button onClick={() => window.location.reload()}>Reload</Button>
+      {reason !== 'insecure-context' && (
+        <Button onClick={() => window.location.reload()}>Reload</Button>
+      )}
     </EmptyState>
   );
 }
