@@ -46,6 +46,7 @@
 
 .actions {
   display: flex;
+  flex: none;
   align-items: center;
   gap: var(--space-xl);
   margin-inline: var(--space-xxl) -4px;
@@ -119,6 +120,7 @@
 
   .syncPill[data-tone='offline'] > * {
     justify-content: center;
+    padding-inline: var(--space-xs);
   }
 }
 
