@@ -51,10 +51,8 @@ button.stage {
   translate: -50% 0;
 }
 
-@media (width >= 860px) {
+@media (width >= 600px) {
   .viewer {
-    position: sticky;
-    top: calc(var(--header-height) + var(--space-xxl));
     flex-direction: row;
     align-items: flex-start;
   }
@@ -62,5 +60,12 @@ button.stage {
   .thumbnails {
     flex-direction: column;
     max-height: var(--max-photo-height);
+  }
+}
+
+@media (width >= 860px) {
+  .viewer {
+    position: sticky;
+    top: calc(var(--header-height) + var(--space-xxl));
   }
 }

@@ -11,6 +11,11 @@
   background: var(--color-surface);
 }
 
+/* The bar is always visible, so focusing a button must not scroll the page. */
+.bar button {
+  scroll-margin: 0;
+}
+
 .notice {
   display: flex;
   gap: 6px;

@@ -31,6 +31,12 @@
   color: var(--color-on-primary);
 }
 
+@media (pointer: coarse) {
+  .chip {
+    min-height: var(--size-touch-target);
+  }
+}
+
 @media (forced-colors: active) {
   .chip[aria-pressed='true'] {
     border-width: 3px;

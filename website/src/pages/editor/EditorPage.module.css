@@ -17,7 +17,7 @@
   gap: var(--space-lg);
 }
 
-@media (width >= 860px) {
+@media (width >= 760px) {
   .columns {
     grid-template-columns: minmax(0, 1.1fr) minmax(25rem, 1fr);
   }

@@ -24,3 +24,9 @@
   font: var(--type-story);
   field-sizing: content;
 }
+
+@media (width < 480px) {
+  .name input {
+    font: var(--type-heading);
+  }
+}

@@ -29,6 +29,7 @@
   font: var(--type-small);
   text-align: center;
   text-wrap: balance;
+  white-space: pre-line;
 }
 
 .dropZone {
@@ -75,7 +76,7 @@
   pointer-events: none;
 }
 
-@media (width >= 860px) {
+@media (width >= 760px) {
   .panel {
     position: sticky;
     top: calc(var(--header-height) + var(--space-xxl));

@@ -75,7 +75,7 @@ export function PhotoPanel({ editor }: EditorProps): ReactElement {
                 <ProgressBar label={progressText} value={completedCount} max={importCount} />
               )}
               <p role="status" className={styles.hint}>
-                {progressText || `${photoCount} of ${MAX_PHOTO_COUNT} photographs · ${hint}`}
+                {progressText || `${photoCount} of ${MAX_PHOTO_COUNT} photographs\n${hint}`}
               </p>
             </div>
           </div>

@@ -79,7 +79,16 @@
   background: var(--color-muted);
 }
 
-@media (width >= 860px) {
+@media (pointer: coarse) {
+  /* Extends the button's touch target to 44 px. */
+  .removeButton::after {
+    content: '';
+    position: absolute;
+    inset: -8px -8px -12px -12px;
+  }
+}
+
+@media (width >= 760px) {
   .strip {
     grid: repeat(5, auto) / auto-flow clamp(60px, 5.6vw, 80px);
   }
