@@ -20,7 +20,7 @@
   color: var(--color-text-secondary);
   font: var(--type-small);
   text-align: center;
-  text-wrap: balance;
+  white-space: pre-line;
 }
 
 @media (width < 920px) {

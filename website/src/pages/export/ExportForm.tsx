@@ -70,8 +70,8 @@ export function ExportForm({ entries }: { entries: readonly ScarfEntry[] }): Rea
         )}
         <p className={styles.hint}>
           {format === 'pdf'
-            ? 'Your browser’s print window will open. Choose “Save as PDF” there.'
-            : 'A spreadsheet holds no photographs. For those, make a full backup in the app.'}
+            ? 'Your browser’s print window will open.\nChoose “Save as PDF” there.'
+            : 'A spreadsheet holds no photographs.\nFor those, make a full backup in the app.'}
         </p>
       </div>
       {format === 'pdf' ? <PagePreview volume={volume} /> : <CsvPreview entries={entries} />}

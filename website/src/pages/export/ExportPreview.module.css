@@ -49,3 +49,9 @@
     zoom: 0.36;
   }
 }
+
+@media (width < 360px) {
+  .paper {
+    zoom: 0.31;
+  }
+}

@@ -31,7 +31,18 @@
   flex: none;
   width: 20px;
   height: 20px;
-  accent-color: var(--color-primary);
+  border: 1.5px solid var(--color-text-secondary);
+  border-radius: 50%;
+  appearance: none;
+  cursor: inherit;
+}
+
+.option input:checked {
+  border: 6px solid var(--color-primary);
+}
+
+.option input:disabled {
+  opacity: 0.45;
 }
 
 .iconCircle {
