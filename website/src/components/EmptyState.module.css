@@ -23,7 +23,7 @@
 
 .title {
   max-width: 100%;
-  font: var(--type-display);
+  font: var(--type-title);
   text-wrap: balance;
 }
 
@@ -32,7 +32,7 @@
   color: var(--color-text-secondary);
   font: var(--type-input);
   line-height: 1.5;
-  text-wrap: pretty;
+  text-wrap: balance;
 }
 
 .actions {
@@ -43,8 +43,14 @@
   margin-top: var(--space-md);
 }
 
+@media (width >= 600px) {
+  h1.title {
+    font: var(--type-display);
+  }
+}
+
 @media (width < 600px) {
-  .title {
-    font: var(--type-title);
+  .emptyState:has(> h2) {
+    padding-block: var(--space-xxl);
   }
 }
