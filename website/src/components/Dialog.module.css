@@ -14,6 +14,7 @@
 
 .title {
   font: var(--type-title);
+  text-wrap: balance;
 }
 
 .body {

@@ -30,4 +30,5 @@
 .title {
   display: block;
   font: var(--type-heading);
+  text-wrap: balance;
 }

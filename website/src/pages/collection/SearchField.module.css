@@ -9,6 +9,7 @@
   padding-inline: 38px 42px;
   color: var(--color-text);
   appearance: none;
+  text-overflow: ellipsis;
 }
 
 .search input::-webkit-search-cancel-button {

@@ -40,6 +40,7 @@
 
 .outlinedButton {
   --fill: var(--color-surface);
+  height: auto;
   border: 1px solid var(--color-border);
   border-radius: var(--radius-input);
   box-shadow: none;

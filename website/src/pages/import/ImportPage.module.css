@@ -5,6 +5,10 @@
   min-width: min(18rem, 70vw);
 }
 
+.actions > :is(p, progress) + button {
+  margin-top: var(--space-sm);
+}
+
 .hint {
   color: var(--color-text-secondary);
   font: var(--type-small);

@@ -42,3 +42,9 @@
   background: var(--color-keep-fill);
   color: var(--color-keep);
 }
+
+@media (width < 22.5rem) {
+  .step + .step::before {
+    content: none;
+  }
+}

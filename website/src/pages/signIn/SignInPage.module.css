@@ -46,7 +46,12 @@
   flex: 1 0 18rem;
 }
 
-.footer a {
+.links {
+  display: flex;
+  gap: var(--space-xl);
+}
+
+.links a {
   padding-block: 13px;
   font-weight: 500;
 }

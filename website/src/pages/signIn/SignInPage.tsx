@@ -33,8 +33,10 @@ export function SignInPage(): ReactElement {
         </main>
         <footer className={styles.footer}>
           <p>{PRIVACY_PROMISE}</p>
-          <Link to="/privacy">Privacy</Link>
-          <Link to="/delete-account">Delete an account</Link>
+          <div className={styles.links}>
+            <Link to="/privacy">Privacy</Link>
+            <Link to="/delete-account">Delete an account</Link>
+          </div>
         </footer>
       </div>
       <ScarfMosaic />

@@ -22,6 +22,10 @@
   gap: var(--space-md);
 }
 
+.spendHeading .caption {
+  line-height: 1;
+}
+
 .scarfCount {
   font: 500 3.25rem/1.1 var(--font-serif);
 }
