@@ -6,7 +6,7 @@ import { useLocation, useNavigate, useParams } from 'react-router';
 
 import styles from './LookbookPage.module.css';
 import { LookbookSlide } from './LookbookSlide';
-import { IconButton } from '../../components/Button';
+import { ButtonLink, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { DocumentTitle } from '../../components/Page';
@@ -59,7 +59,9 @@ function EmptyLookbook(): ReactElement {
         titleTag="h1"
         title={EMPTY_LOOKBOOK_TITLE}
         message="The lookbook shows the scarves that match your search and filters, one at a time."
-      />
+      >
+        <ButtonLink to="/">Go to your collection</ButtonLink>
+      </EmptyState>
     </FirstSyncGate>
   );
 }
