@@ -21,6 +21,11 @@ function refuseCalls(page, name, details) {
   return page.route(`**/${name}`, (route) => route.fulfill({ status: 400, json }));
 }
 
+/** Resolves with the route of the next request that matches `url`, which waits until it is continued. */
+function interceptRequest(page, url) {
+  return new Promise((resolve) => page.route(url, resolve, { times: 1 }));
+}
+
 async function captureWithText(page, text, name) {
   await page.getByText(text).filter({ visible: true }).last().waitFor();
   await captureScene(page, name);
@@ -32,7 +37,7 @@ function pressSheetButton(page, name) {
 
 definePhoneScene('account-unreachable', { sampleCount: 3 }, async (page) => {
   await pullDown(page);
-  await captureScene(page, 'sync-invitation');
+  await captureWithText(page, 'Sign in to sync', 'sync-invitation');
   await pressButton(page, 'Sign in');
   await captureScene(page, 'account-guest');
   await sendCode(page, 'clara@example');
@@ -48,10 +53,16 @@ definePhoneScene('account-sync-not-set-up', {}, async (page) => {
 });
 
 definePhoneScene('code-locked', {}, async (page) => {
+  const codeRequest = interceptRequest(page, '**/requestCode');
+  const verificationRequest = interceptRequest(page, '**/verifyCode');
   await sendCode(page, createShortEmail());
+  await captureScene(page, 'account-sending-code');
+  await (await codeRequest).continue();
   await getCodeInput(page).fill('482');
   await captureScene(page, 'code-entry');
   await getCodeInput(page).fill('482917');
+  await captureScene(page, 'code-checking');
+  await (await verificationRequest).continue();
   await captureWithText(page, 'Code not recognised', 'code-wrong');
   await setDevSwitches(page, { isOffline: true });
   await getCodeInput(page).fill('305716');
@@ -65,8 +76,8 @@ definePhoneScene('code-locked', {}, async (page) => {
   await page.getByText('Too many attempts').waitFor();
 });
 
-definePhoneScene('account-delete', { sampleCount: 3, isPremium: true }, async (page) => {
-  const heldUpload = new Promise((resolve) => page.route(/full\.jpg\?/, resolve, { times: 1 }));
+definePhoneScene('account-deleted', { sampleCount: 3, isPremium: true }, async (page) => {
+  const heldUpload = interceptRequest(page, /full\.jpg\?/);
   await signIn(page, createShortEmail());
   await captureWithText(page, 'Sending photographs: 8 of 9', 'account-syncing');
   await openTab(page, 'Collection');
@@ -77,7 +88,9 @@ definePhoneScene('account-delete', { sampleCount: 3, isPremium: true }, async (p
   await openTab(page, 'Account');
   await captureScene(page, 'account-signed-in');
   await pressButton(page, 'Delete account');
-  await page.getByText('photographs stay on this device').waitFor();
+  await captureWithText(page, 'photographs stay on this device', 'account-delete');
+  await pressSheetButton(page, 'Delete account');
+  await page.getByText('Account deleted').waitFor();
 });
 
 definePhoneScene('account-remove-other-collection', {}, async (page) => {
@@ -90,6 +103,8 @@ definePhoneScene('account-remove-other-collection', {}, async (page) => {
   await captureScene(page, 'account-offline');
   await pressButton(page, 'Delete account');
   await captureWithText(page, 'couldn’t check for changes', 'account-delete-offline');
+  await pressSheetButton(page, 'Delete account');
+  await captureWithText(page, 'Check your connection', 'account-delete-failed');
   await pressSheetButton(page, 'Cancel');
   await pressButton(page, 'Sign out');
   await captureScene(page, 'account-sign-out');

@@ -1,9 +1,25 @@
+import { signIn, waitForSyncedPill } from '../../e2e/phone/accountActions';
 import { openTab, pressButton, runDevAction, setDevSwitches } from '../../e2e/phone/preview';
+import { createTestEmail } from '../../runner/testBackend';
 import { captureScene, definePhoneScene } from '../phoneScene';
 
 async function openExport(page) {
   await openTab(page, 'Statistics');
   await pressButton(page, 'Export');
+}
+
+async function markPhotosNotDownloaded(page) {
+  await page.evaluate(async () => {
+    const { storage } = window.devDevice.services;
+    const items = await storage.getItemsByPrefix('scarf:');
+    await storage.setItems(
+      items.map(({ key, value }) => ({
+        key,
+        value: value.replace(/"fileName":"[^"]+"/g, '"fileName":null'),
+      })),
+    );
+  });
+  await runDevAction(page, 'restartApp');
 }
 
 definePhoneScene('export-empty', { isPremium: true }, openExport);
@@ -45,17 +61,16 @@ definePhoneScene(
   'export-covers-not-downloaded',
   { isPremium: true, sampleCount: 3 },
   async (page) => {
-    await page.evaluate(async () => {
-      const { storage } = window.devDevice.services;
-      const items = await storage.getItemsByPrefix('scarf:');
-      await storage.setItems(
-        items.map(({ key, value }) => ({
-          key,
-          value: value.replace(/"fileName":"[^"]+"/g, '"fileName":null'),
-        })),
-      );
-    });
-    await runDevAction(page, 'restartApp');
+    await markPhotosNotDownloaded(page);
     await openExport(page);
   },
 );
+
+definePhoneScene('export-offline', { isPremium: true, sampleCount: 1 }, async (page) => {
+  await signIn(page, createTestEmail());
+  await waitForSyncedPill(page);
+  await setDevSwitches(page, { isOffline: true });
+  await markPhotosNotDownloaded(page);
+  await openExport(page);
+  await page.getByRole('button', { name: 'Download now' }).waitFor();
+});

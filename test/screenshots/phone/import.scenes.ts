@@ -5,6 +5,7 @@ import { captureScene, definePhoneScene } from '../phoneScene';
 
 const SPREADSHEET_BUTTON = 'Import a spreadsheet';
 const ARCHIVE_NAME = 'Silkfold backup 2027-01-08.zip';
+const LONG_TEXT = 'Les Très Riches Heures du Jardin de la Duchesse '.repeat(2).trim();
 
 async function openImport(page) {
   await openTab(page, 'Settings');
@@ -54,6 +55,22 @@ definePhoneScene('import-stopped', {}, async (page) => {
   await pressButton(page, 'Import 20,000 scarves');
   await captureScene(page, 'import-running');
   await pressButton(page, 'Stop');
+});
+
+definePhoneScene('import-reading', {}, async (page) => {
+  const csv = `Name,Designer,${LONG_TEXT}\n${LONG_TEXT},${LONG_TEXT},${LONG_TEXT}`;
+  await openImport(page);
+  await chooseFile(page, SPREADSHEET_BUTTON, csv, `${LONG_TEXT}.csv`);
+  await captureScene(page, 'import-long-columns');
+  await pressButton(page, 'Preview');
+  await captureScene(page, 'import-one-long-row');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  // A read that never settles keeps the loading state on screen.
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
+  });
+  await chooseFile(page, SPREADSHEET_BUTTON, csv);
 });
 
 definePhoneScene('restore-completed', { generatedCount: 9 }, async (page) => {

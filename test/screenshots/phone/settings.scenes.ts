@@ -1,17 +1,21 @@
 import { openTab, pressButton, setDevSwitches } from '../../e2e/phone/preview';
-import { definePhoneScene } from '../phoneScene';
+import { captureScene, definePhoneScene } from '../phoneScene';
 
 async function openSetting(page, name) {
   await openTab(page, 'Settings');
   await pressButton(page, name);
 }
 
-definePhoneScene('settings', { sampleCount: 3 }, (page) => openTab(page, 'Settings'));
-
-definePhoneScene('settings-currency', {}, (page) => openSetting(page, 'Default currency'));
+definePhoneScene('settings-save-failed', {}, async (page) => {
+  await openTab(page, 'Settings');
+  await captureScene(page, 'settings');
+  await setDevSwitches(page, { isDiskFull: true });
+  await page.getByRole('radio', { name: 'Light' }).click();
+});
 
 definePhoneScene('settings-currency-no-results', {}, async (page) => {
   await openSetting(page, 'Default currency');
+  await captureScene(page, 'settings-currency');
   await page.getByRole('searchbox').click();
   await page.keyboard.type('doubloon');
 });

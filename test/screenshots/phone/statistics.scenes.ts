@@ -23,9 +23,13 @@ definePhoneScene(
 );
 
 definePhoneScene(
-  'statistics-extreme-spend',
+  'statistics-longest-name',
   { isPremium: true, scarves: EXTREME_SPEND_SCARVES },
-  openStatistics,
+  async (page) => {
+    await openStatistics(page);
+    await captureScene(page, 'statistics-extreme-spend');
+    await scrollToCard(page, 'Status');
+  },
 );
 
 definePhoneScene('statistics-breakdowns', { isPremium: true, sampleCount: 16 }, async (page) => {
