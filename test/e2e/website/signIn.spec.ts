@@ -93,6 +93,16 @@ test('replaces an expired code through Resend', async ({ page }) => {
   await expect(getPageHeading(page)).toHaveText('Add your first scarf');
 });
 
+test('does not report a new code when the server throttles Resend', async ({ page }) => {
+  await requestCode(page, createTestEmail());
+  await page.clock.setSystemTime(Date.now() + 2 * 60_000);
+
+  await clickButton(page, 'Resend code');
+
+  await expect(page.getByRole('alert')).toContainText('We sent you a code a moment ago');
+  expect(await page.getByLabel('Notifications').textContent()).toBe('');
+});
+
 test('offers Retry when the backend is unreachable', async ({ page, context }) => {
   await page.getByLabel('Email').fill(createTestEmail());
   await context.setOffline(true);

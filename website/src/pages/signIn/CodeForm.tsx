@@ -12,9 +12,10 @@ import styles from './SignInForm.module.css';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/toastStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useSignInStore } from '../../hooks/useStores';
+import { useSignInStore, useStores } from '../../hooks/useStores';
 
 export function CodeForm({ email }: { email: string }): ReactElement {
+  const stores = useStores();
   const signIn = useSignInStore((state) => state);
   const time = useCurrentTime(1000);
   const inputRef = useRef<HTMLInputElement>(null);
@@ -39,7 +40,8 @@ export function CodeForm({ email }: { email: string }): ReactElement {
     if (!(await signIn.requestCode(email))) return;
     setCode('');
     inputRef.current?.focus();
-    showToast({ message: SIGN_IN_TEXT.codeResent });
+    const isThrottled = stores.signIn.getState().error === 'resend-throttled';
+    if (!isThrottled) showToast({ message: SIGN_IN_TEXT.codeResent });
   }
 
   return (
