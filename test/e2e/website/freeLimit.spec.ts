@@ -49,6 +49,17 @@ test('keeps a scarf that the sort order unlocked open across a reload', async ({
   await expect(getPageHeading(page)).toHaveText('Scarf 12');
 });
 
+test('counts every locked scarf in the lookbook of a scarf that the search excludes', async ({
+  page,
+  signIn,
+}) => {
+  const { scarfIds } = await signIn({ scarves });
+
+  await page.goto(`/lookbook/${scarfIds[9]}?q=12`);
+
+  await expect(page.getByRole('link')).toHaveText('2 more scarves — upgrade to view');
+});
+
 test('selects only the unlocked scarves with Select all', async ({ page, signIn }) => {
   await signIn({ scarves });
   await clickButton(page, 'Select scarves');
