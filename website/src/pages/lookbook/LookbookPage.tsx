@@ -1,3 +1,4 @@
+import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { EMPTY_LOOKBOOK_TITLE } from '@silkfold/core/content/collection';
 import { selectUnlockedEntry } from '@silkfold/core/store/queryStore';
 import { bookOutline, close } from 'ionicons/icons';
@@ -60,7 +61,7 @@ function EmptyLookbook(): ReactElement {
         title={EMPTY_LOOKBOOK_TITLE}
         message="The lookbook shows the scarves that match your search and filters, one at a time."
       >
-        <ButtonLink to="/">Go to your collection</ButtonLink>
+        <ButtonLink to="/">{ACTION_LABELS.goToCollection}</ButtonLink>
       </EmptyState>
     </FirstSyncGate>
   );
