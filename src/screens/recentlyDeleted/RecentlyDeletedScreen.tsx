@@ -23,6 +23,7 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/AppContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useScarfActions } from '../../hooks/useScarfActions';
 import { useCollectionStore, useToastStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -30,6 +31,8 @@ import { layoutStyles } from '../../theme/layout';
 
 // Lets the last row scroll clear of the toast.
 const TOAST_INSET = SIZES.button + SPACING.xxl;
+// Multiplied by the font scale, which moves Restore all below large text.
+const MIN_MESSAGE_WIDTH = 140;
 
 export function RecentlyDeletedScreen({
   navigation,
@@ -81,9 +84,10 @@ interface DeletedListProps {
 function DeletedList({ entries, onRestore }: DeletedListProps): ReactNode {
   const { getTime } = useServices();
   const paddingBottom = useBottomInset() + TOAST_INSET;
+  const minWidth = MIN_MESSAGE_WIDTH * useFontScale();
   const header = (
     <View style={styles.header}>
-      <Text variant="small" color="textSecondary" style={layoutStyles.fill}>
+      <Text variant="small" color="textSecondary" style={[layoutStyles.fill, { minWidth }]}>
         {RETENTION_MESSAGE}
       </Text>
       {entries.length > 1 && (
@@ -125,8 +129,10 @@ function DeletedList({ entries, onRestore }: DeletedListProps): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     minHeight: SIZES.touchTarget,
     marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
