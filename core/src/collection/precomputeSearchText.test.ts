@@ -1,43 +1,45 @@
 import { createStore } from 'zustand/vanilla';
 
 import { precomputeSearchText, START_DELAY_MS } from './precomputeSearchText';
-import { getSearchableText } from './search';
 import { createTestEntries } from '../../../test/utils/testEntries';
 
-jest.mock('./search');
+// Normalising a scarf's text reads its notes once.
+const readNotes = jest.fn(() => '');
 
 beforeEach(() => {
   jest.useFakeTimers();
-  getSearchableText.mockClear();
+  readNotes.mockClear();
 });
 
-function createQuery(scarfCount) {
-  return createStore(() => ({ sortedEntries: createTestEntries(scarfCount) }));
+function createState(scarfCount) {
+  const sortedEntries = createTestEntries(scarfCount);
+  sortedEntries.forEach(({ scarf }) => Object.defineProperty(scarf, 'notes', { get: readNotes }));
+  return { sortedEntries };
 }
 
 it('normalises the text of every scarf', () => {
-  precomputeSearchText(createQuery(450));
+  precomputeSearchText(createStore(() => createState(450)));
 
   jest.runAllTimers();
 
-  expect(getSearchableText).toHaveBeenCalledTimes(450);
+  expect(readNotes).toHaveBeenCalledTimes(450);
 });
 
 it('normalises the text of scarves that arrive later', () => {
-  const query = createQuery(0);
+  const query = createStore(() => createState(0));
   precomputeSearchText(query);
 
-  query.setState({ sortedEntries: createTestEntries(450) });
+  query.setState(createState(450));
   jest.runAllTimers();
 
-  expect(getSearchableText).toHaveBeenCalledTimes(450);
+  expect(readNotes).toHaveBeenCalledTimes(450);
 });
 
 it('normalises nothing once it is stopped', () => {
-  const stopPrecomputing = precomputeSearchText(createQuery(450));
+  const stopPrecomputing = precomputeSearchText(createStore(() => createState(450)));
 
   stopPrecomputing();
   jest.advanceTimersByTime(START_DELAY_MS);
 
-  expect(getSearchableText).not.toHaveBeenCalled();
+  expect(readNotes).not.toHaveBeenCalled();
 });
