@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, ScrollView } from 'react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
-import { renderSignedInApp } from '../utils/accountActions';
+import { pullDownCollection, renderSignedInApp } from '../utils/accountActions';
 import { getCardNames, searchCollection } from '../utils/collectionScreen';
 import {
   enterText,
@@ -199,8 +199,9 @@ describe('unreadable stored values', () => {
 it('omits the empty state’s “No account needed” once a session has expired', async () => {
   const { backend } = await renderSignedInApp();
   await openTab('Collection');
+  backend.expireSession();
 
-  await act(async () => backend.expireSession());
+  await pullDownCollection();
 
   expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
   expect(screen.queryByText(/No account needed/)).toBeNull();
