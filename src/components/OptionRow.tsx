@@ -1,12 +1,16 @@
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFontScale } from '../hooks/useFontScale';
 import { createStyleHook } from '../theme/createStyleHook';
 import { layoutStyles } from '../theme/layout';
+
+// Multiplied by the font scale, which moves the detail below a large label.
+const MIN_LABEL_WIDTH = 110;
 
 const ICONS_BY_ROLE = {
   radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
@@ -31,6 +35,7 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
+  const minWidth = MIN_LABEL_WIDTH * useFontScale();
   const icons = ICONS_BY_ROLE[role];
   return (
     <Touchable
@@ -41,14 +46,16 @@ export function OptionRow({
       style={styles.row}
       onPress={onPress}
     >
-      <Text variant={isSelected ? 'button' : 'input'} style={layoutStyles.fill}>
-        {label}
-      </Text>
-      {detail ? (
-        <Text variant="small" color="textSecondary">
-          {detail}
+      <View style={styles.text}>
+        <Text variant={isSelected ? 'button' : 'input'} style={[layoutStyles.fill, { minWidth }]}>
+          {label}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="small" color="textSecondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       <Icon
         name={isSelected ? icons.selected : icons.unselected}
         size={22}
@@ -67,5 +74,12 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
   },
 }));

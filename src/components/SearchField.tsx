@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useTheme } from '../context/ThemeContext';
 import { createStyleHook } from '../theme/createStyleHook';
-import { INPUT_TEXT_STYLE, MAX_FONT_SCALE } from '../theme/typography';
+import { INPUT_TEXT_STYLE, MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 interface SearchFieldProps {
   label: string;
@@ -40,7 +40,7 @@ export function SearchField({
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,6 +1,7 @@
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
 import { describePhotoFailures } from '@silkfold/core/editor/editorText';
 import { MAX_PHOTO_COUNT } from '@silkfold/core/scarf/photos';
+import { SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -66,5 +67,11 @@ export function PhotosCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
