@@ -17,6 +17,7 @@ const VIEWPORTS = [
   { width: 1366, height: 1024 },
 ];
 const SCROLL_OFFSETS = [0, 1_500, 120_000];
+const GESTURE_FRAME_COUNT = 19;
 
 function waitForCardInViewport(page) {
   const isCardInViewport = () =>
@@ -76,14 +77,18 @@ test.describe('photo viewer', () => {
   async function performTouchGesture(page, getTouchPoints) {
     const session = await page.context().newCDPSession(page);
     const startSeconds = Date.now() / 1000;
-    for (let frameIndex = 0; frameIndex <= 18; frameIndex += 1) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: frameIndex === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: getTouchPoints(frameIndex ** 2 / 2),
+    const dispatchTouchEvent = (type, frameIndex, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints,
         timestamp: startSeconds + frameIndex / 60,
       });
+
+    await dispatchTouchEvent('touchStart', 0, getTouchPoints(0));
+    for (let frameIndex = 1; frameIndex < GESTURE_FRAME_COUNT; frameIndex += 1) {
+      await dispatchTouchEvent('touchMove', frameIndex, getTouchPoints(frameIndex ** 2 / 2));
     }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await dispatchTouchEvent('touchEnd', GESTURE_FRAME_COUNT, []);
   }
 
   test.beforeEach(async ({ page }) => {

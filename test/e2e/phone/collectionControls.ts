@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { runDevAction } from './preview';
 
-const LONG_PRESS_DURATION_MS = 900;
-
 export function getCards(page: Page) {
   return page.getByTestId('scarf-card');
 }
@@ -16,8 +14,12 @@ export function selectView(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
 }
 
-export function longPressCard(page: Page, name: string) {
-  return page.getByRole('button', { name }).click({ delay: LONG_PRESS_DURATION_MS });
+/** Holds the card until it is selected, since a busy page can take longer than any fixed delay. */
+export async function longPressCard(page: Page, name: string) {
+  await page.getByRole('button', { name }).hover();
+  await page.mouse.down();
+  await page.getByRole('checkbox', { name }).waitFor();
+  await page.mouse.up();
 }
 
 export function scrollList(page: Page, offset: number) {

@@ -1,13 +1,15 @@
 import { expect, test } from '@playwright/test';
 
 import { signIn, waitForSyncedPill } from './accountActions';
+import { getCards } from './collectionControls';
+import { openScarfEditor } from './editor';
 import { openPreview, openTab, pressButton, pullDown } from './preview';
 import { SAMPLE_SCARVES } from '../../../dev/data/sampleScarves';
 import { createTestEmail } from '../../runner/testBackend';
 
 /** Returns the name of each card, with the SHA-256 of the image that it shows. */
 function readCards(page) {
-  return page.getByTestId('scarf-card').evaluateAll((cards) =>
+  return getCards(page).evaluateAll((cards) =>
     Promise.all(
       cards.map(async (card) => {
         const bytes = await (await fetch(card.querySelector('img').src)).arrayBuffer();
@@ -32,12 +34,11 @@ test('a guest’s photographed scarves reach a second device, whose offline edit
   await signIn(firstPhone, email);
   await waitForSyncedPill(firstPhone);
   await pullDown(secondPhone);
-  await expect(secondPhone.getByTestId('scarf-card').locator('img')).toHaveCount(3);
+  await expect(getCards(secondPhone).locator('img')).toHaveCount(3);
   await waitForSyncedPill(secondPhone);
 
   await secondPhone.context().setOffline(true);
-  await pressButton(secondPhone, SAMPLE_SCARVES[0].designName);
-  await pressButton(secondPhone, 'Edit');
+  await openScarfEditor(secondPhone, SAMPLE_SCARVES[0].designName);
   await secondPhone.getByLabel('Design name').fill('Edited offline');
   await pressButton(secondPhone, 'Save');
   await pressButton(secondPhone, 'Back');
@@ -47,7 +48,10 @@ test('a guest’s photographed scarves reach a second device, whose offline edit
 
   await pullDown(firstPhone);
   await expect(firstPhone.getByRole('button', { name: 'Edited offline' })).toBeVisible();
-  expect(await readCards(firstPhone)).toEqual(await readCards(secondPhone));
+  // A card's image mounts after its name.
+  await expect(async () => {
+    expect(await readCards(firstPhone)).toEqual(await readCards(secondPhone));
+  }).toPass();
   await secondPhone.close();
 });
 
