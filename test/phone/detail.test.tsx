@@ -4,8 +4,9 @@ import { Image } from 'expo-image';
 import { ScrollView } from 'react-native';
 
 import { renderGuestApp, signIn } from '../utils/accountActions';
-import { getCardNames, renderSyncedApp } from '../utils/collectionScreen';
+import { getCardNames } from '../utils/collectionScreen';
 import { openTab, pressButton, renderApp } from '../utils/renderApp';
+import { renderSyncedApp } from '../utils/renderSyncedApp';
 import { createTestEntry, createTestPhoto } from '../utils/testEntries';
 
 const NOTES = 'Found in Venice on a wet afternoon.'.padEnd(10_000, '.');

@@ -2,12 +2,7 @@ import { LOCKED_SCARF_TEXT } from '@silkfold/core/content/premium';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAppServices } from '../fakes/createFakeAppServices';
-import {
-  getCardNames,
-  queryAllMentions,
-  renderSyncedApp,
-  searchCollection,
-} from '../utils/collectionScreen';
+import { getCardNames, queryAllMentions, searchCollection } from '../utils/collectionScreen';
 import {
   advanceTime,
   enterText,
@@ -16,6 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '../utils/renderApp';
+import { renderSyncedApp } from '../utils/renderSyncedApp';
 import { createTestEntries, createTestEntry, createTestPhoto } from '../utils/testEntries';
 
 function findLockedHeading() {

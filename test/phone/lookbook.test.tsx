@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderSyncedApp } from '../utils/collectionScreen';
 import { enterText, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { renderSyncedApp } from '../utils/renderSyncedApp';
 import { createTestEntries, createTestEntry } from '../utils/testEntries';
 
 async function openLookbook(options) {
