@@ -27,3 +27,7 @@ export async function readSignInCode(email) {
   if (!message) throw new Error(`The inbox has no message for email "${email}"`);
   return message.text.match(/\d{6}/)[0];
 }
+
+export function createWrongCode(code, offset = 1) {
+  return String((Number(code) + offset) % 1_000_000).padStart(6, '0');
+}

@@ -10,11 +10,10 @@ import {
 import { DEV_SIGN_IN_HASH_KEY } from '../../../dev/backend/config';
 import { getSignInStateReference } from '../../../functions/src/signIn/signInState';
 import { getAdminFirestore } from '../../runner/admin';
-import { createTestEmail, readSignInCode } from '../../runner/testBackend';
+import { createTestEmail, createWrongCode, readSignInCode } from '../../runner/testBackend';
 
 async function submitWrongCode(page, email, offset) {
-  const wrongCode = (Number(await readSignInCode(email)) + offset) % 1_000_000;
-  await getCodeInput(page).fill(String(wrongCode).padStart(6, '0'));
+  await getCodeInput(page).fill(createWrongCode(await readSignInCode(email), offset));
   await page.getByRole('alert').waitFor();
 }
 

@@ -3,7 +3,7 @@ import {
   createSignedInBackend,
   expectRefusal,
 } from './backendImplementations';
-import { createTestEmail } from '../../runner/testBackend';
+import { createTestEmail, createWrongCode } from '../../runner/testBackend';
 
 describe.each(BACKEND_IMPLEMENTATIONS)('AuthClient of $name', (implementation) => {
   async function requestCode() {
@@ -11,8 +11,7 @@ describe.each(BACKEND_IMPLEMENTATIONS)('AuthClient of $name', (implementation) =
     const email = createTestEmail();
     await auth.requestCode(email);
     const code = await implementation.readCode(email);
-    const wrongCode = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
-    return { auth, email, code, wrongCode };
+    return { auth, email, code, wrongCode: createWrongCode(code) };
   }
 
   it('has a user from verifyCode until signOut', async () => {

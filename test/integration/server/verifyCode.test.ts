@@ -1,13 +1,9 @@
 import { assertRefused, readCollection } from './setUpServer';
 import { getOutcomes, setUpSignIn } from './setUpSignIn';
 import { MINUTE_MS } from '../../../functions/src/durations';
-import { createTestEmail } from '../../runner/testBackend';
+import { createTestEmail, createWrongCode } from '../../runner/testBackend';
 
 const { context, sendCode, submitCode } = setUpSignIn();
-
-function createWrongCode(code, offset = 1) {
-  return String((Number(code) + offset) % 1_000_000).padStart(6, '0');
-}
 
 async function submitWrongCodes(code, attemptCount) {
   const outcomes = [];
