@@ -14,13 +14,13 @@ import { useStatistics } from './useStatistics';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenContent } from '../../components/Screen';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useQueryStore } from '../../hooks/useStores';
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, MAX_CONTENT_WIDTH } from '../../theme/layout';
 
 export function Dashboard(): ReactNode {
   const navigation = useNavigation();
-  const hasTwoColumns = useIsTablet();
+  const hasTwoColumns = useScaledWindowSize().width > MAX_CONTENT_WIDTH;
   const statistics = useStatistics();
   const { statuses, designers, seasons, decades } = statistics;
   const updateQuery = useQueryStore((state) => state.updateQuery);

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 
 interface StatusCardProps {
   rows: readonly StatusRow[];
@@ -17,6 +18,8 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
+  const columnStyle = useIsNarrowForText() && styles.column;
+
   function renderRow(row: StatusRow): ReactNode {
     const Item = row.count > 0 ? Touchable : View;
     return (
@@ -40,9 +43,9 @@ export function StatusCard({ rows, onSelect }: StatusCardProps): ReactNode {
       </Text>
       <StackedStatusBar rows={rows} />
       {/* When one line is too narrow, both pairs shrink and wrap, which makes two aligned columns. */}
-      <View style={styles.legend}>
-        <View style={styles.pair}>{rows.slice(0, 2).map(renderRow)}</View>
-        <View style={styles.pair}>{rows.slice(2).map(renderRow)}</View>
+      <View style={[styles.legend, columnStyle]}>
+        <View style={[styles.pair, columnStyle]}>{rows.slice(0, 2).map(renderRow)}</View>
+        <View style={[styles.pair, columnStyle]}>{rows.slice(2).map(renderRow)}</View>
       </View>
     </Card>
   );
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
   },
+  column: { flexDirection: 'column', flexWrap: 'nowrap' },
   item: {
     flexGrow: 1,
     flexDirection: 'row',
