@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_SCARVES } from '../../dev/data/sampleScarves';
+import { getCardNames } from '../utils/collectionScreen';
 import { enterText, openTab, pressButton, renderApp } from '../utils/renderApp';
 import { createSeedEntries } from '../utils/seedEntries';
 
@@ -17,10 +18,6 @@ const SCARVES = [
 async function openStatistics(scarves, isPremium = true) {
   await renderApp({ entries: createSeedEntries(scarves), isPremium });
   await openTab('Statistics');
-}
-
-function getCardNames() {
-  return screen.getAllByTestId('scarf-card').map((card) => card.props.accessibilityLabel);
 }
 
 it('shows the total and the spend of the sample collection', async () => {
