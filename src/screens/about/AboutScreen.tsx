@@ -28,6 +28,9 @@ export function AboutScreen(): ReactNode {
           <Text variant="storyItalic" color="textSecondary" align="center">
             {BRAND_TAGLINE}
           </Text>
+          <Text variant="small" color="textSecondary" align="center">
+            Version {appVersion}
+          </Text>
         </View>
         <Card style={styles.card}>
           <Text role="heading" variant="heading">
@@ -35,9 +38,6 @@ export function AboutScreen(): ReactNode {
           </Text>
           <FeatureList features={PRIVACY_SECTIONS} />
         </Card>
-        <Text variant="small" color="textSecondary" align="center">
-          Version {appVersion}
-        </Text>
       </ScreenContent>
     </Screen>
   );
