@@ -80,3 +80,16 @@ test('finds the account’s entitlement from the Premium page', async ({ page, s
 
   await expect(getCardLinks(page)).toHaveCount(12);
 });
+
+test('scrolls a field’s error clear of the editor’s limit notice', async ({ page, signIn }) => {
+  await page.setViewportSize({ width: 390, height: 660 });
+  await signIn({ scarves: createNumberedScarves(10) });
+  await clickLink(page, 'Add a scarf');
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByLabel('Design name')).toBeFocused();
+  const errorBox = await page.getByText('Give this scarf a name').boundingBox();
+  const noticeBox = await page.getByText('This scarf will be saved').boundingBox();
+  expect(errorBox.y + errorBox.height).toBeLessThan(noticeBox.y);
+});

@@ -17,6 +17,11 @@
   gap: var(--space-lg);
 }
 
+/* Keeps a focused field and its error above the action bar, which a notice makes taller. */
+.cards * {
+  scroll-margin-bottom: 11rem;
+}
+
 @media (width >= 760px) {
   .columns {
     grid-template-columns: minmax(0, 1.1fr) minmax(25rem, 1fr);
