@@ -73,6 +73,7 @@
   color: var(--color-primary);
   font: var(--type-display);
   text-align: center;
+  text-wrap: balance;
   pointer-events: none;
 }
 
