@@ -2,7 +2,7 @@ import { expect, test } from './fixtures';
 import { expectNoAxeViolations } from './utils/accessibility';
 import { createPageInspector, PAGE_SCENARIOS } from './utils/pageScenarios';
 
-const MIN_VIEWPORT = { width: 360, height: 740 };
+const MIN_VIEWPORT = { width: 320, height: 568 };
 
 async function expectNoHorizontalOverflow(page) {
   const viewport = page.viewportSize();
@@ -12,7 +12,7 @@ async function expectNoHorizontalOverflow(page) {
 }
 
 for (const [title, runScenario] of Object.entries(PAGE_SCENARIOS)) {
-  test(`passes axe in both themes and fits 360 px: ${title}`, async ({ page, signIn }) => {
+  test(`passes axe in both themes and fits 320 px: ${title}`, async ({ page, signIn }) => {
     test.slow();
     const inspectPage = createPageInspector(page, (name) =>
       test.step(name, async () => {
