@@ -10,6 +10,7 @@ interface ModalProps extends Omit<ComponentProps<'dialog'>, 'ref' | 'onClose'> {
 /** A modal dialog element, open while it is mounted. Escape and the backdrop call `onClose`. */
 export function Modal({ onClose, className, ...dialogProps }: ModalProps): ReactElement {
   const dialogRef = useRef<HTMLDialogElement>(null);
+  const isBackdropPressedRef = useRef(false);
 
   // The cleanup of a layout effect precedes removal, so close() still restores the previous focus.
   useLayoutEffect(() => {
@@ -26,8 +27,12 @@ export function Modal({ onClose, className, ...dialogProps }: ModalProps): React
         event.preventDefault();
         onClose();
       }}
+      // A drag from the content to the backdrop also fires a click on the dialog element.
+      onPointerDown={(event) => {
+        isBackdropPressedRef.current = event.target === event.currentTarget;
+      }}
       onClick={(event) => {
-        if (event.target === event.currentTarget) onClose();
+        if (isBackdropPressedRef.current && event.target === event.currentTarget) onClose();
       }}
       {...dialogProps}
     />
