@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { createFakeFile } from '../fakes/createFakeImportServices';
@@ -173,6 +173,19 @@ describe('a backup', () => {
     await pressButton('Choose another file');
 
     expect(await screen.findByText('Checked and complete')).toBeOnTheScreen();
+    expect(file.deleteCopy).toHaveBeenCalledTimes(1);
+  });
+
+  it('is deleted from the cache when its copy finishes after the screen has closed', async () => {
+    const services = await openImport();
+    const file = createFakeFile(ARCHIVE);
+    let finishCopy;
+    services.pickFile.mockReturnValueOnce(new Promise((resolve) => (finishCopy = resolve)));
+    await pressButton('Restore a backup');
+    await pressButton('Back');
+
+    await act(async () => finishCopy(file));
+
     expect(file.deleteCopy).toHaveBeenCalledTimes(1);
   });
 

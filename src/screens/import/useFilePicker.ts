@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { UNREADABLE_FILE_TEXT } from '@silkfold/core/import/fileErrorText';
 import { useEffect, useState } from 'react';
 
@@ -13,6 +14,7 @@ interface FilePicker {
 
 /** Deletes the copy of a picked file when another replaces it or the screen closes. */
 export function useFilePicker(): FilePicker {
+  const navigation = useNavigation();
   const services = useServices();
   const showToast = useToastStore((state) => state.showToast);
   const [isPicking, setIsPicking] = useState(false);
@@ -26,6 +28,8 @@ export function useFilePicker(): FilePicker {
     try {
       const file = await services.pickFile();
       if (file === null) return;
+      // The user can leave the screen while Android copies a large file.
+      if (!navigation.isFocused()) return file.deleteCopy();
       setPickedFile(file);
       openFile(file);
     } catch {
