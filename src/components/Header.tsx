@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { SIZES, SPACING } from '@silkfold/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FixedBar } from './FixedBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { layoutStyles } from '../theme/layout';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+
+// The window width in which the longest fixed title fits between its buttons, at the default text size.
+const MIN_WIDTH_FOR_TITLE = 288;
 
 interface StackHeaderProps {
   title?: string;
@@ -23,12 +27,20 @@ export function StackHeader({
   right,
   children,
 }: StackHeaderProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const maxTitleScale = Math.max(1, Math.min(MAX_BAR_FONT_SCALE, width / MIN_WIDTH_FOR_TITLE));
   return (
     <FixedBar style={styles.header}>
       <View style={styles.side}>{left}</View>
       <View style={layoutStyles.fill}>
         {title ? (
-          <Text role="heading" variant="heading" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxTitleScale}
+          >
             {title}
           </Text>
         ) : (

@@ -29,8 +29,8 @@ interface LoadFailure {
 
 interface ScarfImageProps {
   photo: PhotoImage | null;
-  /** `thumbnail` crops to its frame. `full` shows the whole photo, fading in over the thumbnail. */
-  variant?: 'thumbnail' | 'full';
+  /** `thumbnail` and `large` crop to the frame. `large` and `full` fade the full-size file in over the thumbnail. */
+  variant?: 'thumbnail' | 'large' | 'full';
   /** Keeps the full resolution, which expo-image otherwise reduces to the frame's size. */
   isZoomable?: boolean;
   /** Omit it inside a control that has its own label. */
@@ -52,9 +52,9 @@ export function ScarfImage({
   // A sync downloads a missing file under the same name, so a changed photo is loaded again.
   const failedFileNames = failure?.photo === photo ? failure.fileNames : [];
 
-  const isFull = variant === 'full';
-  const contentFit = isFull ? 'contain' : 'cover';
-  const preferredFileNames = isFull
+  const isFullSize = variant !== 'thumbnail';
+  const contentFit = variant === 'full' ? 'contain' : 'cover';
+  const preferredFileNames = isFullSize
     ? [photo?.fileName, photo?.thumbnailFileName]
     : [photo?.thumbnailFileName, photo?.fileName];
   const [fileName, fallbackFileName] = preferredFileNames.filter(
@@ -67,7 +67,7 @@ export function ScarfImage({
         <Image
           source={{ uri: photoFiles.getFileUri(fileName) }}
           placeholder={
-            isFull && fallbackFileName
+            isFullSize && fallbackFileName
               ? { uri: photoFiles.getFileUri(fallbackFileName) }
               : undefined
           }
@@ -84,7 +84,7 @@ export function ScarfImage({
           onError={() => setFailure({ photo, fileNames: [...failedFileNames, fileName] })}
         />
       ) : (
-        <Placeholder photo={photo} hasText={isFull} />
+        <Placeholder photo={photo} hasText={isFullSize} />
       )}
     </View>
   );

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Dimensions } from 'react-native';
 
 import { longPressCard } from '../utils/collectionScreen';
-import { renderApp } from '../utils/renderApp';
-import { createTestEntries } from '../utils/testEntries';
+import { pressButton, renderApp } from '../utils/renderApp';
+import { createTestEntries, createTestEntry, createTestPhoto } from '../utils/testEntries';
+
+const INITIAL_WINDOW = Dimensions.get('window');
+
+function setWindow(changes) {
+  Dimensions.set({ window: { ...INITIAL_WINDOW, ...changes } });
+}
 
 it.each([
   { fontScale: 1.35, expectedCount: 2 },
@@ -11,11 +18,45 @@ it.each([
 ])(
   'gives the gallery $expectedCount columns at fontScale $fontScale',
   async ({ fontScale, expectedCount }) => {
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    setWindow({ fontScale });
 
     await renderApp({ entries: createTestEntries(1) });
 
     expect(screen.UNSAFE_getByProps({ testID: 'scarf-list' }).props.numColumns).toBe(expectedCount);
+  },
+);
+
+it.each([
+  { fontScale: 1, nameField: 'thumbnailFileName' },
+  { fontScale: 2, nameField: 'fileName' },
+])(
+  'shows the $nameField of a gallery card at fontScale $fontScale',
+  async ({ fontScale, nameField }) => {
+    const photo = createTestPhoto();
+    setWindow({ fontScale });
+
+    const { photoFiles } = await renderApp({ entries: [createTestEntry({}, [photo])] });
+
+    expect(screen.getByTestId('scarf-card').findByType(Image).props).toMatchObject({
+      source: { uri: photoFiles.getFileUri(photo[nameField]) },
+      contentFit: 'cover',
+    });
+  },
+);
+
+it.each([
+  { width: 280, expectedScale: 1 },
+  { width: 360, expectedScale: 1.25 },
+  { width: 390, expectedScale: 1.35 },
+])(
+  'limits the font scale of a header’s title to $expectedScale at width $width',
+  async ({ width, expectedScale }) => {
+    setWindow({ width, fontScale: 2 });
+    await renderApp();
+
+    await pressButton('Add a scarf');
+
+    expect(screen.getByText('New scarf')).toHaveProp('maxFontSizeMultiplier', expectedScale);
   },
 );
 

@@ -24,6 +24,8 @@ interface CardContentProps {
   entry: ScarfEntry;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
+  /** A gallery card that spans the window is too large for its thumbnail. */
+  isFullWidth: boolean;
 }
 
 interface ScarfCardProps extends CardContentProps {
@@ -35,6 +37,7 @@ interface ScarfCardProps extends CardContentProps {
 export const ScarfCard = memo(function ScarfCard({
   entry,
   isSelected,
+  isFullWidth,
   view,
   onOpen,
   onToggle,
@@ -58,18 +61,22 @@ export const ScarfCard = memo(function ScarfCard({
       onLongPress={() => onToggle(entry.id)}
       onAccessibilityAction={() => onToggle(entry.id)}
     >
-      <Content entry={entry} isSelected={isSelected} />
+      <Content entry={entry} isSelected={isSelected} isFullWidth={isFullWidth} />
     </Touchable>
   );
 });
 
-function GalleryContent({ entry, isSelected }: CardContentProps): ReactNode {
+function GalleryContent({ entry, isSelected, isFullWidth }: CardContentProps): ReactNode {
   const styles = useStyles();
   const { designName, designer, status } = entry.scarf;
   return (
     <>
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-        <ScarfImage photo={getCoverPhoto(entry)} style={layoutStyles.fill} />
+        <ScarfImage
+          photo={getCoverPhoto(entry)}
+          variant={isFullWidth ? 'large' : 'thumbnail'}
+          style={layoutStyles.fill}
+        />
       </View>
       <View style={styles.line}>
         <Text variant="name" numberOfLines={1} style={layoutStyles.fill}>

@@ -60,11 +60,12 @@ export function ScarfList({ view, selection, notices, refreshControl }: ScarfLis
         entry={item}
         view={view}
         isSelected={selectedIds?.has(item.id)}
+        isFullWidth={columnCount === 1}
         onOpen={openScarf}
         onToggle={toggleScarf}
       />
     ),
-    [view, selectedIds, openScarf, toggleScarf],
+    [view, columnCount, selectedIds, openScarf, toggleScarf],
   );
 
   return (
