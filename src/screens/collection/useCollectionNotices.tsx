@@ -1,23 +1,19 @@
-import { getUnreadableText, PREMIUM_ENDED_TEXT } from '@silkfold/core/content/collection';
+import { listCollectionNotices } from '@silkfold/core/collection/notices';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, type NoticeProps } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { useCollectionStore, useEntitlementStore, useQueryStore } from '../../hooks/useStores';
 
 /** Returns the notices that explain why scarves are missing. Dismissal lasts until the next launch. */
 export function useCollectionNotices(): ReactElement | null {
   const unreadableCount = useCollectionStore((state) => state.unreadableIds.length);
   const hasPremiumEnded = useEntitlementStore((state) => state.hasEnded);
-  const hasLockedScarves = useQueryStore(
-    (state) => state.unlockedEntries.length < state.sortedEntries.length,
-  );
+  const scarfCount = useQueryStore((state) => state.sortedEntries.length);
   const [dismissedTitles, setDismissedTitles] = useState<readonly string[]>([]);
 
-  const notices: (NoticeProps & { title: string })[] = [];
-  if (unreadableCount > 0) notices.push({ tone: 'warning', ...getUnreadableText(unreadableCount) });
-  if (hasPremiumEnded && hasLockedScarves) notices.push(PREMIUM_ENDED_TEXT);
+  const notices = listCollectionNotices({ scarfCount, unreadableCount, hasPremiumEnded });
   const visibleNotices = notices.filter(({ title }) => !dismissedTitles.includes(title));
   if (visibleNotices.length === 0) return null;
 

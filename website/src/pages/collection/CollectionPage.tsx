@@ -1,11 +1,7 @@
 import { EMPTY_FILTERS } from '@silkfold/core/collection/filters';
+import { listCollectionNotices } from '@silkfold/core/collection/notices';
 import { ACTION_LABELS } from '@silkfold/core/content/actionLabels';
-import {
-  EMPTY_COLLECTION_TITLE,
-  getNoResultsText,
-  getUnreadableText,
-  PREMIUM_ENDED_TEXT,
-} from '@silkfold/core/content/collection';
+import { EMPTY_COLLECTION_TITLE, getNoResultsText } from '@silkfold/core/content/collection';
 import { add, searchOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 
@@ -69,13 +65,10 @@ function CollectionBrowser(): ReactElement {
 function CollectionNotices(): ReactElement[] {
   const unreadableCount = useCollectionStore((state) => state.unreadableIds.length);
   const hasPremiumEnded = useEntitlementStore((state) => state.hasEnded);
-  const hasLockedMatches = useQueryStore((state) => state.lockedCount > 0);
-  const notices = [
-    ...(unreadableCount > 0 ? [getUnreadableText(unreadableCount)] : []),
-    ...(hasPremiumEnded && hasLockedMatches ? [PREMIUM_ENDED_TEXT] : []),
-  ];
-  return notices.map(({ title, message }) => (
-    <Notice key={title} tone="warning" title={title}>
+  const scarfCount = useQueryStore((state) => state.sortedEntries.length);
+  const notices = listCollectionNotices({ scarfCount, unreadableCount, hasPremiumEnded });
+  return notices.map(({ tone, title, message }) => (
+    <Notice key={title} tone={tone} title={title}>
       {message}
     </Notice>
   ));
