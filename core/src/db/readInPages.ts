@@ -1,7 +1,7 @@
 import type { StorageItem } from './storage';
 import { splitIntoBatches } from '../utils/batches';
 
-export const READ_PAGE_SIZE = 500;
+export const READ_PAGE_SIZE = 100;
 
 /** Requests every page of `keys` at once, and passes each to `onPage` as it arrives. */
 export async function readInPages<Key>(
