@@ -6,7 +6,7 @@ import {
   type FilterField,
 } from '@silkfold/core/collection/filters';
 import { formatCount, formatNumber } from '@silkfold/core/content/counts';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import styles from './FilterPanel.module.css';
 import { useCollectionUrl } from './useCollectionUrl';
@@ -16,7 +16,9 @@ import { useQueryStore } from '../../hooks/useStores';
 const COLLAPSED_OPTION_COUNT = 6;
 
 export function FilterPanel(): ReactElement {
-  const optionsByField = useQueryStore((state) => getFilterOptions(state.sortedEntries));
+  // Deferred, so that re-sorted cards are painted before the options are counted again.
+  const entries = useDeferredValue(useQueryStore((state) => state.sortedEntries));
+  const optionsByField = getFilterOptions(entries);
   return (
     <div className={styles.panel}>
       {FILTER_FIELDS.map((field) => (
