@@ -39,6 +39,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { content, background } = COLORS_BY_VARIANT[variant];
+  // A compact button is as wide as its label, so a spinner beside the label would move its neighbours.
+  const isLabelReplaced = isBusy && isCompact && !icon;
   return (
     <Touchable
       aria-label={label}
@@ -52,13 +54,19 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[content]}
+          style={isLabelReplaced && StyleSheet.absoluteFill}
+          aria-hidden
+        />
+      )}
       {!isBusy && icon && <Icon name={icon} color={content} />}
       <Text
         variant={isCompact ? 'bodyStrong' : 'button'}
         color={content}
         align="center"
-        style={styles.label}
+        style={[styles.label, isLabelReplaced && styles.hidden]}
       >
         {label}
       </Text>
@@ -81,4 +89,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: SIZES.touchTarget, borderRadius: RADII.pill },
   textOnly: { minHeight: SIZES.touchTarget, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });
