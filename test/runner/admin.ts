@@ -28,7 +28,7 @@ export async function closeAdminApp() {
   adminApp = null;
 }
 
-export function grantPremium(email) {
+export function grantPremium(email, validUntil = null) {
   const context = { firestore: getAdminFirestore(), time: Date.now() };
-  return setPremium(context, { email, isPremium: true, validUntil: null });
+  return setPremium(context, { email, isPremium: true, validUntil });
 }

@@ -12,39 +12,12 @@ import {
   syncNow,
   waitForSync,
 } from './utils/actions';
+import { callObjectStore, exhaustStorageQuota } from './utils/browserFaults';
 import { dropPhotos, getField } from './utils/editor';
 import { FIRESTORE_URL_PATTERN } from './utils/routes';
 
 const PHOTO_PATH = 'test/photos/small.png';
 const SCARVES = createNumberedScarves(2);
-
-/** Fails each write of a key that matches `keyPattern`. Returns the function that ends the fault. */
-async function exceedQuota(page, keyPattern) {
-  const originalPut = await page.evaluateHandle((pattern) => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (value, key) {
-      if (pattern.test(key)) throw new DOMException('Quota exceeded', 'QuotaExceededError');
-      return put.call(this, value, key);
-    };
-    return put;
-  }, keyPattern);
-  return () => originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
-}
-
-/** Calls `methodName` on the only object store of `databaseName`, and returns the result. */
-function callObjectStore(page, databaseName, methodName, ...parameters) {
-  return page.evaluate(
-    async (call) => {
-      const awaitRequest = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await awaitRequest(indexedDB.open(call.databaseName));
-      const [storeName] = database.objectStoreNames;
-      const store = database.transaction(storeName, 'readwrite').objectStore(storeName);
-      return awaitRequest(store[call.methodName](...call.parameters));
-    },
-    { databaseName, methodName, parameters },
-  );
-}
 
 async function fillNewScarf(page) {
   await clickLink(page.getByRole('banner'), 'Add a scarf');
@@ -56,7 +29,7 @@ test.describe('a full disk', () => {
   test('keeps the form and its photo, which save once there is space', async ({ page, signIn }) => {
     await signIn();
     await fillNewScarf(page);
-    const restoreQuota = await exceedQuota(page, /^scarf:/);
+    const restoreQuota = await exhaustStorageQuota(page, /^scarf:/);
     await clickButton(page, 'Save');
     await expect(page.getByText('This scarf couldn’t be saved')).toBeVisible();
 
@@ -69,7 +42,7 @@ test.describe('a full disk', () => {
 
   test('names the photo that was not stored, and keeps the form', async ({ page, signIn }) => {
     await signIn();
-    await exceedQuota(page, /\.jpg$/);
+    await exhaustStorageQuota(page, /\.jpg$/);
 
     await fillNewScarf(page);
 
@@ -80,7 +53,7 @@ test.describe('a full disk', () => {
   test('is named as the cause of a failed first sync', async ({ page }) => {
     const { email } = await createAccount({ scarves: SCARVES });
     await page.goto('/');
-    const restoreQuota = await exceedQuota(page, /^scarf:/);
+    const restoreQuota = await exhaustStorageQuota(page, /^scarf:/);
     await submitSignInForm(page, email);
     await expect(page.getByRole('main')).toContainText('Free up some space');
 

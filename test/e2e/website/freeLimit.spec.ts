@@ -81,6 +81,15 @@ test('finds the account’s entitlement from the Premium page', async ({ page, s
   await expect(getCardLinks(page)).toHaveCount(12);
 });
 
+test('says that Premium has ended, whatever the search', async ({ page, signIn }) => {
+  const { email } = await signIn({ scarves });
+  await grantPremium(email, Date.now());
+
+  await page.goto('/?q=3');
+
+  await expect(page.getByText('Premium has ended')).toBeVisible();
+});
+
 test('scrolls a field’s error clear of the editor’s limit notice', async ({ page, signIn }) => {
   await page.setViewportSize({ width: 390, height: 660 });
   await signIn({ scarves: createNumberedScarves(10) });

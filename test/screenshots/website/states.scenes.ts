@@ -10,12 +10,14 @@ import {
 } from '../../e2e/website/utils/actions';
 import {
   blockStorage,
+  callObjectStore,
   exhaustStorageQuota,
   simulateInsecureContext,
 } from '../../e2e/website/utils/browserFaults';
 import { getField } from '../../e2e/website/utils/editor';
 import { createPageInspector } from '../../e2e/website/utils/pageScenarios';
 import { BUCKET_URL_PATTERN } from '../../e2e/website/utils/routes';
+import { grantPremium } from '../../runner/admin';
 import { createTestEmail } from '../../runner/testBackend';
 import { generateCsv } from '../../utils/importFiles';
 import { captureScene } from '../phoneScene';
@@ -107,6 +109,14 @@ test('beyond the free limit', async ({ page, signIn, inspectPage }) => {
   await inspectPage('detail-locked-saved', 'beyond your first ten');
   await page.goto('/lookbook?q=zebra');
   await inspectPage('lookbook-empty', 'Nothing to leaf through');
+});
+
+test('notices about missing scarves', async ({ page, signIn, inspectPage }) => {
+  const { email } = await signIn({ scarves: createNumberedScarves(12) });
+  await grantPremium(email, Date.now());
+  await callObjectStore(page, 'silkfold', 'put', '{', 'scarf:truncated');
+  await page.reload();
+  await inspectPage('gallery-premium-ended-unreadable', 'Premium has ended');
 });
 
 test('thousands of scarves', async ({ page, signIn, inspectPage }) => {

@@ -1,12 +1,31 @@
 import type { Page } from '@playwright/test';
 
-/** Makes every later IndexedDB write of the open page fail, as on a full disk. */
-export function exhaustStorageQuota(page: Page) {
-  return page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota has been exceeded', 'QuotaExceededError');
+/** Fails each IndexedDB write of a key that matches `keyPattern`. Returns the function that ends the fault. */
+export async function exhaustStorageQuota(page: Page, keyPattern = /./) {
+  const originalPut = await page.evaluateHandle((pattern) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (pattern.test(key)) throw new DOMException('Quota exceeded', 'QuotaExceededError');
+      return put.call(this, value, key);
     };
-  });
+    return put;
+  }, keyPattern);
+  return () => originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
+}
+
+/** Calls `methodName` on the only object store of `databaseName`, and returns the result. */
+export function callObjectStore(page, databaseName, methodName, ...parameters) {
+  return page.evaluate(
+    async (call) => {
+      const awaitRequest = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await awaitRequest(indexedDB.open(call.databaseName));
+      const [storeName] = database.objectStoreNames;
+      const store = database.transaction(storeName, 'readwrite').objectStore(storeName);
+      return awaitRequest(store[call.methodName](...call.parameters));
+    },
+    { databaseName, methodName, parameters },
+  );
 }
 
 /** Refuses IndexedDB from the next navigation on, as a browser that blocks site data does. */
