@@ -67,6 +67,32 @@
   }
 }
 
+@media (width >= 900px) {
+  .syncPill[data-tone='offline'] {
+    flex: none;
+  }
+}
+
+/* The offline text takes the space of the add button's label, and wraps if that is not enough. */
+@media (760px <= width < 1040px) {
+  .syncPill[data-tone='offline'] :global(.truncate) {
+    padding-block: var(--space-xs);
+    text-align: start;
+    white-space: normal;
+  }
+
+  .syncPill[data-tone='offline'] + .actions .addButton {
+    gap: 0;
+    padding-inline: var(--space-md);
+  }
+
+  .syncPill[data-tone='offline'] + .actions .addButton > :last-child {
+    width: 0;
+    overflow: hidden;
+    white-space: nowrap;
+  }
+}
+
 /* Two rows: the logo and actions, then the navigation and the pill. */
 @media (width < 760px) {
   .bar {
