@@ -37,7 +37,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  reporter: 'list',
+  reporter: 'dot',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   grepInvert: usesBuilds ? undefined : /@build/,
