@@ -1,7 +1,11 @@
+import { RETENTION_MS } from '@silkfold/core/collection/recentlyDeleted';
+
+import { purgeScarf } from '../../../functions/src/purge/expiredScarves';
 import { signIn } from '../../e2e/phone/accountActions';
 import { patchStoredEntries, selectView } from '../../e2e/phone/collectionControls';
 import { getInput } from '../../e2e/phone/editor';
 import { openPreview, openTab, pressButton, pullDown, runDevAction } from '../../e2e/phone/preview';
+import { getAdminFirestore } from '../../runner/admin';
 import { createTestEmail } from '../../runner/testBackend';
 import { captureScene, definePhoneScene } from '../phoneScene';
 
@@ -25,6 +29,15 @@ function scrollToFootnote(page) {
 async function openRecentlyDeleted(page) {
   await openTab(page, 'Settings');
   await pressButton(page, 'Recently deleted');
+}
+
+/** Purges the only scarf of the account, as the daily job does after RETENTION_MS. */
+async function purgeDeletedScarf(email) {
+  const firestore = getAdminFirestore();
+  const accounts = await firestore.collection('accounts').where('email', '==', email).get();
+  const ownerId = accounts.docs[0].id;
+  const scarves = await firestore.collection('scarves').where('ownerId', '==', ownerId).get();
+  await purgeScarf({ firestore, time: Date.now() + RETENTION_MS }, scarves.docs[0].ref);
 }
 
 definePhoneScene('detail-deleted-undo', { sampleCount: 3 }, async (page) => {
@@ -105,7 +118,7 @@ definePhoneScene('detail-locked', { sampleCount: 3 }, async (page) => {
   await pressButton(page, 'View');
 });
 
-definePhoneScene('detail-deleted-by-sync', { sampleCount: 1 }, async (page) => {
+definePhoneScene('detail-not-found', { sampleCount: 1 }, async (page) => {
   const email = createTestEmail();
   await page.route(/full\.jpg\?/, (route) => route.fulfill({ status: 500 }));
   await signIn(page, email);
@@ -125,4 +138,9 @@ definePhoneScene('detail-deleted-by-sync', { sampleCount: 1 }, async (page) => {
   await secondPhone.close();
   await pullDown(page);
   await page.getByText('This scarf was deleted').waitFor();
+  await captureScene(page, 'detail-deleted-by-sync');
+
+  await purgeDeletedScarf(email);
+  await pullDown(page);
+  await page.getByText('We can’t find that scarf').waitFor();
 });

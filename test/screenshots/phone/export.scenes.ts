@@ -1,5 +1,6 @@
 import { signIn, waitForSyncedPill } from '../../e2e/phone/accountActions';
-import { openTab, pressButton, runDevAction, setDevSwitches } from '../../e2e/phone/preview';
+import { patchStoredEntries } from '../../e2e/phone/collectionControls';
+import { openTab, pressButton, setDevSwitches } from '../../e2e/phone/preview';
 import { createTestEmail } from '../../runner/testBackend';
 import { captureScene, definePhoneScene } from '../phoneScene';
 
@@ -8,18 +9,8 @@ async function openExport(page) {
   await pressButton(page, 'Export');
 }
 
-async function markPhotosNotDownloaded(page) {
-  await page.evaluate(async () => {
-    const { storage } = window.devDevice.services;
-    const items = await storage.getItemsByPrefix('scarf:');
-    await storage.setItems(
-      items.map(({ key, value }) => ({
-        key,
-        value: value.replace(/"fileName":"[^"]+"/g, '"fileName":null'),
-      })),
-    );
-  });
-  await runDevAction(page, 'restartApp');
+function markPhotosNotDownloaded(page) {
+  return patchStoredEntries(page, { photo: { fileName: null } });
 }
 
 definePhoneScene('export-empty', { isPremium: true }, openExport);
@@ -73,4 +64,12 @@ definePhoneScene('export-offline', { isPremium: true, sampleCount: 1 }, async (p
   await markPhotosNotDownloaded(page);
   await openExport(page);
   await page.getByRole('button', { name: 'Download now' }).waitFor();
+});
+
+definePhoneScene('export-missing-files', { isPremium: true, sampleCount: 1 }, async (page) => {
+  await patchStoredEntries(page, { photo: { fileName: 'missing.jpg' } });
+  await openExport(page);
+  await page.getByRole('radio', { name: 'Full backup' }).click();
+  await pressButton(page, 'Export backup');
+  await page.getByText('couldn’t be opened').scrollIntoViewIfNeeded();
 });

@@ -40,6 +40,20 @@ definePhoneScene('import-undone', {}, async (page) => {
   await pressButton(page, 'Undo import');
 });
 
+definePhoneScene('import-discard', {}, async (page) => {
+  await openImport(page);
+  await chooseFile(page, SPREADSHEET_BUTTON, readFixture('untidy.csv'));
+  await pressButton(page, 'Preview');
+  await page.getByRole('radio', { name: 'Needs attention' }).click();
+  await pressButton(page, 'Name it, row 8');
+  await page.getByLabel('Design name', { exact: true }).fill('Syncope');
+  await pressButton(page, 'Save name');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await page.getByRole('dialog').waitFor();
+});
+
 definePhoneScene('import-stopped', {}, async (page) => {
   await openImport(page);
   await chooseFile(page, SPREADSHEET_BUTTON, Buffer.from('Été', 'latin1'));
