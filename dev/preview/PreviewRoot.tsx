@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { createPreviewServices } from './createPreviewServices';
 import { PhoneFrame } from './PhoneFrame';
+import { simulateFontScale } from './simulateFontScale';
 import { suppressClicksAfterDrag } from './suppressClicksAfterDrag';
 import { createDevDevice, type DevDevice } from '../controls/createDevDevice';
 import { DevApp } from '../controls/DevApp';
@@ -21,6 +22,9 @@ const PREVIEW_STYLES = `
   * { scrollbar-width: none }
   #root div[style*="display: none"] { display: flex !important; visibility: hidden }
 `;
+
+const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale'));
+if (fontScale > 0) simulateFontScale(fontScale);
 
 /** The browser preview: the app alone on a narrow window, and at phone size beside the dev controls on a wide one. */
 export function PreviewRoot(): ReactNode {

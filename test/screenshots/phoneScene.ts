@@ -1,6 +1,5 @@
 import { test, type Page } from '@playwright/test';
 
-import { enlargeText } from './enlargeText';
 import { openPreview } from '../e2e/phone/preview';
 
 const INSETS_BY_WIDTH = {
@@ -13,10 +12,6 @@ const TRANSITION_TIMEOUT_MS = 600;
 /** Saves the page as screenshots/<project>/<name>.png once its transitions have ended. */
 export async function captureScene(page: Page, name: string) {
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-  if (test.info().project.metadata.hasLargeText) {
-    await enlargeText(page);
-    await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-  }
   await page.screenshot({
     path: `screenshots/${test.info().project.name}/${name}.png`,
     animations: 'disabled',
@@ -34,7 +29,7 @@ export function definePhoneScene(
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: INSETS_BY_WIDTH[viewport.width],
     });
-    await openPreview(page, device);
+    await openPreview(page, { ...device, fontScale: test.info().project.metadata.fontScale });
     await prepareScene?.(page);
     await captureScene(page, name);
   });

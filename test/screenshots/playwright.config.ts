@@ -27,7 +27,7 @@ const sizeProjects = Object.entries(VIEWPORTS_BY_CLIENT).flatMap(([client, viewp
 const largeTextProject = {
   name: 'phone-390-large-text',
   testMatch: 'phone/*.scenes.ts',
-  metadata: { hasLargeText: true },
+  metadata: { fontScale: 1.35 },
   use: { viewport: { width: 390, height: 844 } },
 };
 

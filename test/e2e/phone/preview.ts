@@ -7,11 +7,13 @@ export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, lo
 /** Opens the phone's browser preview and fills its device through the dev controls. */
 export async function openPreview(
   page: Page,
-  { sampleCount = 0, generatedCount = 0, scarves = [], isPremium = false } = {},
+  { sampleCount = 0, generatedCount = 0, scarves = [], isPremium = false, fontScale = null } = {},
 ) {
   // Metro would reload the page whenever a source file changes.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  await page.goto(PREVIEW_URL);
+  const url = new URL(PREVIEW_URL);
+  if (fontScale) url.searchParams.set('fontScale', fontScale);
+  await page.goto(url.href);
   await waitForApp(page);
   if (isPremium) await runDevAction(page, 'buyPremium');
   if (sampleCount > 0) await runDevAction(page, 'addSampleScarves', sampleCount);
