@@ -98,6 +98,16 @@ describe('a spreadsheet', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
   });
 
+  it('does not scroll away from the error when no column holds the names', async () => {
+    await chooseFile('Import a spreadsheet', 'Designer,Year\nInès,1998');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await pressButton('Preview');
+
+    expect(screen.getByText('Choose the column that holds the design names.')).toBeOnTheScreen();
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  });
+
   it('lets a column be mapped to another field', async () => {
     await chooseFile('Import a spreadsheet', 'Name,Drawn by\nRose,Inès');
 

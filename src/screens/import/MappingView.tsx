@@ -1,4 +1,5 @@
 import type { ImportState, MappingStep } from '@silkfold/core/import/importState';
+import { findColumn } from '@silkfold/core/import/mapping';
 import { describeTable, getMappingError, MAPPING_TEXT } from '@silkfold/core/import/mappingText';
 import { SPACING } from '@silkfold/core/theme/tokens';
 import { useRef, useState, type ReactNode } from 'react';
@@ -32,7 +33,8 @@ export function MappingView({ store, step }: MappingViewProps): ReactNode {
   function submitMapping(): void {
     setIsSubmitted(true);
     if (error === null) void showPreview();
-    else scrollViewRef.current?.scrollTo({ y: 0 });
+    // The date question is at the top. The other error is shown only in the footer, which can scroll.
+    else if (findColumn(mapping, 'designName')) scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
   const footer = (
